@@ -1,0 +1,114 @@
+import { getCardEdgeDistanceMm } from '../../../utils/cardCalibration';
+import { fitCircle, type Circle } from '../../../utils/circle';
+import { getDistance, type Point } from '../../../utils/geometry';
+import { MAX_PHOTO_DIAMETER_MM, MIN_PHOTO_DIAMETER_MM } from '../../../utils/measureDiameter';
+import type { EdgePoint } from './edgePoints';
+import { findMaximumIndex } from './peaks';
+
+const MIN_RADIUS_MM = MIN_PHOTO_DIAMETER_MM / 2;
+const MAX_RADIUS_MM = MAX_PHOTO_DIAMETER_MM / 2;
+/** Matches the scatter of the votes that noise in the edge normals causes. */
+const CELL_SIZE_MM = 0.8;
+/** A tap on the rim counts as a tap on the disc. */
+const TAP_TOLERANCE_MM = 0.5;
+/** Enough for a coin's edge, its rim and its shadow, and for round print nearby. */
+const CANDIDATE_COUNT = 5;
+/** Inlier distances of the successive refits. */
+const FIT_TOLERANCES_MM = [0.9, 0.5, 0.3];
+/** An inlier's normal is within about 20 degrees of the radius. */
+const MIN_NORMAL_COSINE = 0.94;
+/** The weighted fraction of the circumference that must lie on edges. */
+const MIN_CIRCLE_SUPPORT = 0.4;
+
+const GRID_SIZE = 2 * Math.ceil((MAX_RADIUS_MM + TAP_TOLERANCE_MM) / CELL_SIZE_MM) + 1;
+const LAYER_SIZE = GRID_SIZE * GRID_SIZE;
+const LAYER_COUNT = Math.floor((MAX_RADIUS_MM - MIN_RADIUS_MM) / CELL_SIZE_MM) + 1;
+
+type Candidate = Circle & { support: number };
+
+/** Hough transform over centre and radius, restricted to the circles that contain `tapMm`. */
+function accumulateVotes(edgePoints: readonly EdgePoint[], tapMm: Point): Float32Array {
+  const votes = new Float32Array(LAYER_COUNT * LAYER_SIZE);
+  edgePoints.forEach(({ x, y, normalX, normalY, weightMm }) => {
+    const offsetX = x - tapMm.x;
+    const offsetY = y - tapMm.y;
+    const sign = offsetX * normalX + offsetY * normalY > 0 ? -1 : 1;
+    for (let layer = LAYER_COUNT - 1; layer >= 0; layer--) {
+      const radius = MIN_RADIUS_MM + layer * CELL_SIZE_MM;
+      const centerX = offsetX + sign * radius * normalX;
+      const centerY = offsetY + sign * radius * normalY;
+      const limit = radius + TAP_TOLERANCE_MM;
+      if (centerX * centerX + centerY * centerY > limit * limit) break;
+      const column = (centerX / CELL_SIZE_MM + GRID_SIZE / 2) | 0;
+      const row = (centerY / CELL_SIZE_MM + GRID_SIZE / 2) | 0;
+      votes[layer * LAYER_SIZE + row * GRID_SIZE + column] += weightMm;
+    }
+  });
+  return votes;
+}
+
+function getLayerPeak(votes: Float32Array, layer: number, tapMm: Point): Candidate {
+  const index = findMaximumIndex(votes, layer * LAYER_SIZE, (layer + 1) * LAYER_SIZE);
+  const getOffsetMm = (cell: number): number =>
+    ((cell % GRID_SIZE) - (GRID_SIZE - 1) / 2) * CELL_SIZE_MM;
+  const radius = MIN_RADIUS_MM + layer * CELL_SIZE_MM;
+  return {
+    center: {
+      x: tapMm.x + getOffsetMm(index),
+      y: tapMm.y + getOffsetMm(Math.floor(index / GRID_SIZE)),
+    },
+    radius,
+    support: votes[index] / Math.sqrt(radius),
+  };
+}
+
+function selectInliers(
+  edgePoints: readonly EdgePoint[],
+  { center, radius }: Circle,
+  toleranceMm: number,
+): EdgePoint[] {
+  const minSquare = (radius - toleranceMm) ** 2;
+  const maxSquare = (radius + toleranceMm) ** 2;
+  return edgePoints.filter((point) => {
+    const x = point.x - center.x;
+    const y = point.y - center.y;
+    const square = x * x + y * y;
+    if (square < minSquare || square > maxSquare) return false;
+    return Math.abs(x * point.normalX + y * point.normalY) >= MIN_NORMAL_COSINE * Math.sqrt(square);
+  });
+}
+
+function refitCandidate(edgePoints: readonly EdgePoint[], initial: Circle): Candidate {
+  const nearbyPoints = selectInliers(edgePoints, initial, 2 * CELL_SIZE_MM);
+  let circle = initial;
+  let inliers = nearbyPoints;
+  for (const toleranceMm of FIT_TOLERANCES_MM) {
+    inliers = selectInliers(nearbyPoints, circle, toleranceMm);
+    circle = fitCircle(inliers) ?? circle;
+  }
+  const lengthMm = inliers.reduce((sum, { weightMm }) => sum + weightMm, 0);
+  return { ...circle, support: lengthMm / (2 * Math.PI * circle.radius) };
+}
+
+/** Returns the largest well-supported circle that contains `tapMm` and lies on the card. */
+export function findCircle(edgePoints: readonly EdgePoint[], tapMm: Point): Circle | null {
+  const votes = accumulateVotes(edgePoints, tapMm);
+  const candidates = Array.from({ length: LAYER_COUNT }, (_, layer) =>
+    getLayerPeak(votes, layer, tapMm),
+  )
+    .sort((a, b) => b.support - a.support)
+    .slice(0, CANDIDATE_COUNT)
+    .map((peak) => refitCandidate(edgePoints, peak))
+    .filter(
+      ({ center, radius, support }) =>
+        support >= MIN_CIRCLE_SUPPORT &&
+        getDistance(center, tapMm) <= radius + TAP_TOLERANCE_MM &&
+        getCardEdgeDistanceMm(center) >= radius - 1,
+    );
+  const best = Math.max(...candidates.map(({ support }) => support));
+  return (
+    candidates
+      .filter(({ support }) => support >= 0.75 * best)
+      .sort((a, b) => b.radius - a.radius)[0] ?? null
+  );
+}
