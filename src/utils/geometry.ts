@@ -71,3 +71,11 @@ export function clampValue(value: number, minimum: number, maximum: number): num
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
 }
+
+/** Reorders `quad` to run clockwise from its top-left corner, the one with the least x + y. */
+export function orderClockwise(quad: Quad): Quad {
+  const sums = quad.map(({ x, y }) => x + y);
+  const firstIndex = sums.indexOf(Math.min(...sums));
+  const step = getSignedArea(quad) > 0 ? 1 : 3;
+  return mapQuad(quad, (_, index) => quad[(firstIndex + step * index) % 4]);
+}
