@@ -1,0 +1,95 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useEditorValues } from '../../hooks/useEditorValues';
+import type { CaptureStore, CheckCardState } from '../../services/captureStore';
+import { calibrateCard, type CalibrationError } from '../../utils/cardCalibration';
+import { estimatePixelsPerMm, getPixelsPerMm } from '../../utils/cardScale';
+import { buildExtendedEdgesPath } from '../../utils/overlayPaths';
+import { getFrameRegion } from '../../utils/viewTransform';
+import { Instruction } from '../capture/Instruction';
+import { PhotoEditor } from '../capture/PhotoEditor';
+import { Banner } from '../common/Banner';
+import { Button, TileRow } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { Sheet } from '../common/Sheet';
+
+const HANDLE_LABELS = ['Corner 1', 'Corner 2', 'Corner 3', 'Corner 4'];
+
+const CALIBRATION_HINTS: Record<CalibrationError, string> = {
+  'not-convex': 'Drag each ring onto its own corner of the card.',
+  'too-small': 'Drag the corners onto the card, or move closer and retake.',
+  'wrong-ratio': 'Drag the corners onto the card, or hold the phone flatter and retake.',
+};
+
+export function CheckCardStep({
+  store,
+  state,
+}: {
+  store: CaptureStore;
+  state: CheckCardState;
+}): ReactNode {
+  const { frame, corners, isCardDetected, isDefaultRectangle } = state;
+  const values = useEditorValues(corners);
+  const focusRegion = useMemo(() => getFrameRegion(frame.image), [frame]);
+  const [isConfirmingDefault, setIsConfirmingDefault] = useState(false);
+  const result = calibrateCard(corners, frame.image);
+
+  function renderStatus(): ReactNode {
+    if (!result.ok) {
+      return (
+        <Banner
+          tone="danger"
+          title="Corners don't form a card shape."
+          detail={CALIBRATION_HINTS[result.reason]}
+        />
+      );
+    }
+    if (!isCardDetected)
+      return <Banner tone="caution" title="Card not found — drag the corners onto the card." />;
+    return (
+      <Instruction text="The four lines should run along the card's edges. Drag a corner if one doesn't." />
+    );
+  }
+
+  return (
+    <Screen
+      title="Check Card"
+      isScrollable={false}
+      footer={
+        <TileRow>
+          <Button label="Retake" onPress={store.releaseFrame} />
+          <Button
+            label="Next"
+            tone="primary"
+            disabled={!result.ok}
+            onPress={isDefaultRectangle ? () => setIsConfirmingDefault(true) : store.acceptCorners}
+          />
+        </TileRow>
+      }
+    >
+      <PhotoEditor
+        frame={frame}
+        values={values}
+        focusRegion={focusRegion}
+        handleLabels={HANDLE_LABELS}
+        buildPath={buildExtendedEdgesPath}
+        getPixelsPerMm={(point, direction) =>
+          result.ok
+            ? getPixelsPerMm(result.calibration, point, direction)
+            : estimatePixelsPerMm(corners)
+        }
+        onMove={store.moveCorner}
+      >
+        {renderStatus()}
+      </PhotoEditor>
+      {isConfirmingDefault && (
+        <Sheet
+          title="Are the corners really on the card?"
+          text="The card wasn't found and the corners haven't been moved. If they are not on its corners, the size will be wrong."
+          actions={<Button label="Yes, continue" onPress={store.acceptCorners} />}
+          dismissLabel="Move the corners"
+          onDismiss={() => setIsConfirmingDefault(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useHistory } from '../../hooks/useServices';
+import { SIDE_LABELS } from '../../utils/formatting';
+import { SIDES } from '../../utils/measurement';
+import { AppText } from '../common/AppText';
+import { Button, TileRow } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Masthead } from '../common/Masthead';
+import { Screen } from '../common/Screen';
+import { Section } from '../common/Section';
+import { Tile } from '../common/Tile';
+import type { ScreenProps } from '../navigation';
+import { SavedResultRow } from '../results/SavedResultRow';
+import { SPACING } from '../theme';
+
+const EMPTY_STATE_TEXT = 'No sizes yet. Measure a side or enter a diameter.';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { measurements } = useHistory();
+
+  const header = (
+    <>
+      <Masthead />
+      <Tile tone="soft" style={styles.about} onPress={() => navigation.navigate('About')}>
+        <AppText variant="label">About and Safety</AppText>
+        <Icon icon={ChevronRight} />
+      </Tile>
+      <Section title="Saved sizes" text={measurements.length ? undefined : EMPTY_STATE_TEXT} />
+    </>
+  );
+
+  const footer = (
+    <>
+      <TileRow>
+        <Button
+          label="Practise"
+          style={styles.half}
+          onPress={() => navigation.navigate('Measure', { subject: 'practice' })}
+        />
+        <Button
+          label="Enter Diameter"
+          style={styles.half}
+          onPress={() => navigation.navigate('EnterDiameter', { side: 'left' })}
+        />
+      </TileRow>
+      <TileRow>
+        {SIDES.map((side) => (
+          <Tile
+            key={side}
+            tone="primary"
+            aria-label={`Measure ${SIDE_LABELS[side]}`}
+            style={[styles.half, styles.measureTile]}
+            onPress={() => navigation.navigate('Measure', { subject: side })}
+          >
+            <Icon icon={Camera} size={30} />
+            <AppText variant="label">
+              {'Measure\n'}
+              <AppText variant="display">{SIDE_LABELS[side]}</AppText>
+            </AppText>
+          </Tile>
+        ))}
+      </TileRow>
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <FlatList
+        data={measurements}
+        initialNumToRender={6}
+        windowSize={3}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <SavedResultRow
+            measurement={item}
+            onPress={() => navigation.navigate('SavedResult', { id: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: '49%' },
+  measureTile: { padding: SPACING.lg, paddingRight: 0, gap: SPACING.md },
+  about: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+  },
+});
