@@ -1,24 +1,17 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useEditorValues } from '../../hooks/useEditorValues';
 import type { CaptureStore, CheckCardState } from '../../services/captureStore';
-import { calibrateCard, type CalibrationError } from '../../utils/cardCalibration';
+import { calibrateCard } from '../../utils/cardCalibration';
 import { estimatePixelsPerMm, getPixelsPerMm } from '../../utils/cardScale';
 import { buildExtendedEdgesPath } from '../../utils/overlayPaths';
 import { getFrameRegion } from '../../utils/viewTransform';
-import { Instruction } from '../capture/Instruction';
+import { CardStatus } from '../capture/CardStatus';
 import { PhotoEditor } from '../capture/PhotoEditor';
-import { Banner } from '../common/Banner';
 import { Button, TileRow } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { Sheet } from '../common/Sheet';
 
 const HANDLE_LABELS = ['Corner 1', 'Corner 2', 'Corner 3', 'Corner 4'];
-
-const CALIBRATION_HINTS: Record<CalibrationError, string> = {
-  'not-convex': 'Drag each ring onto its own corner of the card.',
-  'too-small': 'Drag the corners onto the card, or move closer and retake.',
-  'wrong-ratio': 'Drag the corners onto the card, or hold the phone flatter and retake.',
-};
 
 export function CheckCardStep({
   store,
@@ -27,28 +20,11 @@ export function CheckCardStep({
   store: CaptureStore;
   state: CheckCardState;
 }): ReactNode {
-  const { frame, corners, isCardDetected, isDefaultRectangle } = state;
+  const { frame, corners, isDefaultRectangle } = state;
   const values = useEditorValues(corners);
   const focusRegion = useMemo(() => getFrameRegion(frame.image), [frame]);
   const [isConfirmingDefault, setIsConfirmingDefault] = useState(false);
-  const result = calibrateCard(corners, frame.image);
-
-  function renderStatus(): ReactNode {
-    if (!result.ok) {
-      return (
-        <Banner
-          tone="danger"
-          title="Corners don't form a card shape."
-          detail={CALIBRATION_HINTS[result.reason]}
-        />
-      );
-    }
-    if (!isCardDetected)
-      return <Banner tone="caution" title="Card not found — drag the corners onto the card." />;
-    return (
-      <Instruction text="The four lines should run along the card's edges. Drag a corner if one doesn't." />
-    );
-  }
+  const result = useMemo(() => calibrateCard(corners, frame.image), [corners, frame]);
 
   return (
     <Screen
@@ -79,7 +55,7 @@ export function CheckCardStep({
         }
         onMove={store.moveCorner}
       >
-        {renderStatus()}
+        <CardStatus state={state} result={result} />
       </PhotoEditor>
       {isConfirmingDefault && (
         <Sheet
