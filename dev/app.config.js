@@ -1,8 +1,10 @@
 const config = require('../app.config');
 
-// Asset paths resolve from this directory, which is the dev entry's project root.
+// Relative asset paths would resolve from this directory, which is the dev entry's project root.
+const resolveAsset = (path) => require.resolve(`../${path}`);
+
 module.exports = {
   ...config,
-  icon: `../${config.icon}`,
-  web: { favicon: `../${config.web.favicon}` },
+  icon: resolveAsset(config.icon),
+  web: { favicon: resolveAsset(config.web.favicon) },
 };

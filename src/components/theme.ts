@@ -20,7 +20,7 @@ const DARK_TONES: Record<Tone, ToneColors> = {
   page: { background: '#1A100D', text: '#F3DFD5' },
   primary: { background: '#84391F', text: '#FCE9DF' },
   soft: { background: '#33201A', text: '#F3DFD5' },
-  strong: { background: '#DDB3A0', text: '#1A100D' },
+  strong: { background: '#C49A87', text: '#1A100D' },
   caution: { background: '#3D300F', text: '#F5E0AE' },
   danger: { background: '#661C27', text: '#FFE3E3' },
   stage: { background: '#0B0706', text: '#F3DFD5' },
@@ -38,7 +38,9 @@ export const FONT_ASSETS = { Outfit_400Regular, Outfit_600SemiBold, Outfit_800Ex
 
 export const TYPOGRAPHY = {
   numeral: { fontFamily: 'Outfit_800ExtraBold', fontSize: 96, letterSpacing: -3 },
+  figure: { fontFamily: 'Outfit_800ExtraBold', fontSize: 64, letterSpacing: -2 },
   display: { fontFamily: 'Outfit_800ExtraBold', fontSize: 34, letterSpacing: -0.5 },
+  value: { fontFamily: 'Outfit_800ExtraBold', fontSize: 28, letterSpacing: -0.5 },
   title: { fontFamily: 'Outfit_800ExtraBold', fontSize: 22, letterSpacing: 0 },
   label: { fontFamily: 'Outfit_600SemiBold', fontSize: 18, letterSpacing: 0 },
   body: { fontFamily: 'Outfit_400Regular', fontSize: 17, letterSpacing: 0.1 },

@@ -1,7 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getDistance, type Point, type Size } from '../utils/geometry';
+import { getDistance, interpolatePoint, type Point, type Size } from '../utils/geometry';
 import { findHandleIndex } from '../utils/handleLayout';
 import {
   clampPoint,
@@ -34,6 +34,7 @@ export function useEditorGesture(
   { onSelect, onMove, onTap }: EditorCallbacks,
 ): ComposedGesture {
   const grab = useSharedValue<Grab | null>(null);
+  const pinchCenter = useSharedValue({ x: 0, y: 0 });
 
   function findTouchedHandle(touch: Point): number {
     'worklet';
@@ -101,11 +102,14 @@ export function useEditorGesture(
       transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
     });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(
-      zoomView(transform.get(), scaleChange, { x: focalX, y: focalY }, frameSize, viewport),
-    );
-  });
+  // The event's own focal point is relative to the page on the web and to the view on a phone.
+  const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (second) pinchCenter.set(interpolatePoint(first, second, 0.5));
+    })
+    .onChange(({ scaleChange }) => {
+      transform.set(zoomView(transform.get(), scaleChange, pinchCenter.get(), frameSize, viewport));
+    });
 
   const tap = Gesture.Tap()
     .maxDistance(PAN_SLOP)

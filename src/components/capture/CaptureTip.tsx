@@ -10,7 +10,9 @@ export function CaptureTip({ isPractice }: { isPractice: boolean }): ReactNode {
   const placement = isPractice ? 'coin or battery on the card' : 'nipple near an edge';
   return (
     <>
-      <Instruction text={`Card number side down, ${placement}, phone straight down`} />
+      <Instruction
+        text={`Card number side down, ${placement}, phone straight down. Tap anywhere on the picture to take the photo.`}
+      />
       <Button label="How to hold it" style={styles.button} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <HoldingSheet isPractice={isPractice} onDismiss={() => setIsSheetOpen(false)} />

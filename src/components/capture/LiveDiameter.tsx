@@ -36,7 +36,7 @@ export function LiveDiameter({ calibration, line, shape, points }: LiveDiameterP
     shape,
   );
   return (
-    <AppText variant="display" testID="diameter" aria-live="polite" style={styles.value}>
+    <AppText variant="value" testID="diameter" aria-live="polite" style={styles.value}>
       {formatDiameter(roundToTenth(diameterMm))}
     </AppText>
   );
@@ -45,7 +45,7 @@ export function LiveDiameter({ calibration, line, shape, points }: LiveDiameterP
 const styles = StyleSheet.create({
   // The minimum width keeps the neighbouring tiles still while the digits change.
   value: {
-    minWidth: 164,
+    minWidth: 148,
     paddingLeft: SPACING.lg,
     alignSelf: 'center',
     fontVariant: ['tabular-nums'],

@@ -4,8 +4,8 @@ import { TYPOGRAPHY, useTextColor } from '../theme';
 
 type Variant = keyof typeof TYPOGRAPHY;
 
-/** These variants are already larger than body text at 200%. */
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { numeral: 1.2, display: 1.5 };
+/** Text follows the system size up to 200%, the largest that the layouts are tested with. */
+const MAX_FONT_SCALE = 2;
 
 type AppTextProps = TextProps & { variant?: Variant; headingLevel?: 1 | 2 };
 
@@ -18,7 +18,7 @@ export function AppText({
   return (
     <Text
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, TYPOGRAPHY[variant], { color: useTextColor() }, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, OVERLAY_COLORS, SPACING, TOUCH_TARGET } from '../theme';
+import { MAX_CONTENT_WIDTH, OVERLAY_COLORS, SPACING, TOUCH_TARGET, useTones } from '../theme';
 import { Block } from './Block';
 import { Button } from './Button';
 import { DoubleTapOverlay } from './DoubleTapGuard';
@@ -25,6 +25,7 @@ export function Sheet({
   ...content
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const borderColor = useTones().primary.background;
   return (
     <Modal
       transparent
@@ -35,7 +36,7 @@ export function Sheet({
     >
       <View style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onDismiss} />
-        <Block tone="page" style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Block tone="page" style={[styles.sheet, { borderColor, paddingBottom: insets.bottom }]}>
           <ScrollView tabIndex={0}>
             <Section {...content} />
           </ScrollView>
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
+    borderTopWidth: SPACING.xs,
     gap: SPACING.seam,
   },
 });

@@ -25,7 +25,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
         aria-invalid={error !== undefined}
         aria-describedby={descriptionId}
         autoComplete="off"
-        style={[styles.input, { color, borderColor: color }, style]}
+        style={[styles.input, TYPOGRAPHY.body, { color, borderColor: color }, style]}
         {...props}
       />
       <View id={descriptionId} style={styles.field}>
@@ -39,7 +39,6 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   input: {
-    ...TYPOGRAPHY.body,
     minHeight: TILE_HEIGHT,
     borderWidth: 2,
     paddingHorizontal: SPACING.md,

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../common/AppText';
 import { SPACING } from '../theme';
 
-export function Numeral({
-  millimetres,
-  testID,
-}: {
+type NumeralProps = {
   millimetres: string | number;
+  variant?: 'numeral' | 'figure';
   testID: string;
-}): ReactNode {
+};
+
+export function Numeral({ millimetres, variant = 'numeral', testID }: NumeralProps): ReactNode {
   return (
-    <AppText variant="numeral" testID={testID} style={styles.numeral}>
+    <AppText variant={variant} testID={testID} style={styles.numeral}>
       {millimetres}
       <AppText variant="label"> mm</AppText>
     </AppText>

@@ -104,17 +104,17 @@ export function CaptureStep({
         <camera.Preview isTorchOn={torch.isOn} onReady={setSession} onFailure={handleFailure} />
       </Tile>
       {session && <CardGuide previewSize={session.previewSize} viewport={viewport} />}
-      <View style={styles.statusPosition}>
-        <Block tone="stage" aria-live="polite" style={styles.status}>
-          {remainingSeconds > 0 ? (
-            <AppText variant="numeral">{remainingSeconds}</AppText>
-          ) : (
-            <AppText variant="caption">
-              {isReady ? 'Tap anywhere to take the photo' : progressText}
-            </AppText>
-          )}
-        </Block>
-      </View>
+      {(!isReady || remainingSeconds > 0) && (
+        <View style={styles.statusPosition}>
+          <Block tone="stage" aria-live="polite" style={styles.status}>
+            {isReady ? (
+              <AppText variant="figure">{remainingSeconds}</AppText>
+            ) : (
+              <AppText variant="caption">{progressText}</AppText>
+            )}
+          </Block>
+        </View>
+      )}
     </>
   );
 

@@ -56,9 +56,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             onPress={() => navigation.navigate('Measure', { subject: side })}
           >
             <Icon icon={Camera} size={30} />
-            <AppText variant="label">
+            <AppText>
               {'Measure\n'}
-              <AppText variant="display">{SIDE_LABELS[side]}</AppText>
+              <AppText variant="value">{SIDE_LABELS[side]}</AppText>
             </AppText>
           </Tile>
         ))}

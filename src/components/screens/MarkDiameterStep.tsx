@@ -94,17 +94,6 @@ export function MarkDiameterStep({
       >
         {marking ? (
           <>
-            {result?.ok === false ? (
-              <LineErrorBanner reason={result.reason} targetName={targetName} />
-            ) : marking.isDefaultLine ? (
-              <Banner
-                tone="caution"
-                title="No outline found here"
-                detail={`Tap the ${targetName} again, or drag the ends to its edges.`}
-              />
-            ) : (
-              <Instruction text={`Check that the line spans ${extent}.`} />
-            )}
             <TileRow>
               <LiveDiameter
                 calibration={calibration}
@@ -119,6 +108,17 @@ export function MarkDiameterStep({
                 onChange={store.overrideShape}
               />
             </TileRow>
+            {result?.ok === false ? (
+              <LineErrorBanner reason={result.reason} targetName={targetName} />
+            ) : marking.isDefaultLine ? (
+              <Banner
+                tone="caution"
+                title="No outline found here"
+                detail={`Tap the ${targetName} again, or drag the ends to its edges.`}
+              />
+            ) : (
+              <Instruction text={`Check that the line spans ${extent}.`} />
+            )}
           </>
         ) : (
           <View style={styles.prompt}>

@@ -28,7 +28,11 @@ export function PracticeResultScreen({
         <AppText variant="label" headingLevel={2}>
           Practice — object
         </AppText>
-        <Numeral millimetres={route.params.diameterMm.toFixed(1)} testID="diameter" />
+        <Numeral
+          variant="figure"
+          millimetres={route.params.diameterMm.toFixed(1)}
+          testID="diameter"
+        />
       </Block>
       <Section
         title="How close is it?"

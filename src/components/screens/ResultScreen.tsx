@@ -52,10 +52,10 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactNode {
         </>
       }
     >
+      {!otherSide && <SharedSizeNote left={measurements[0]} right={measurements[1]} />}
       {measurements.map((measurement) => (
         <SizePanel key={measurement.id} measurement={measurement} />
       ))}
-      {!otherSide && <SharedSizeNote left={measurements[0]} right={measurements[1]} />}
       <Section {...ESTIMATE_WARNING} />
       <FitAdvice />
       {isChoosingMethod && (
