@@ -12,7 +12,7 @@ const NUMBER = String.raw`(?:\d+\.?\d*|\.\d+)`;
 const MILLIMETRES = String.raw`(?: ?(?:mms?|mill?imet(?:er|re)s?|㎜|мм|مم|ملم|میلی ?متر|ミリ|毫米)\.?)?`;
 const SINGLE_NUMBER_PATTERN = new RegExp(`^([+-]?${NUMBER})${MILLIMETRES}$`);
 const MULTIPLE_NUMBERS_PATTERN = new RegExp(
-  `^${NUMBER}${MILLIMETRES}(?: ?(?:[-~;&x]|to|or|and) ?|\\.? )${NUMBER}${MILLIMETRES}$`,
+  `^${NUMBER}${MILLIMETRES}(?: ?(?:[-~;&]|to|or|and) ?|\\.? )${NUMBER}${MILLIMETRES}$`,
 );
 const OTHER_UNIT_PATTERN =
   /\d ?[/⁄] ?\d|[¼-¾⅐-⅞]|\d\.? ?(?:cms?|㎝|centimet(?:er|re)s?|in|inch(?:es)?|["”″]|'')\.?$/;
