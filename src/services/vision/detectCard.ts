@@ -1,45 +1,51 @@
 import type { RgbaImage } from '../../utils/frame';
-import { mapQuad, type Quad } from '../../utils/geometry';
-import { clearEdgeMap, detectEdges } from './card/detectEdges';
-import { findLines } from './card/findLines';
+import type { Quad } from '../../utils/geometry';
+import { createFrameSampler, type FrameSampler } from './card/frameSampler';
 import { proposeQuads } from './card/proposeQuads';
-import { reduceImage } from './card/reduceImage';
-import { refineQuad } from './card/refineQuad';
-import { scoreQuad } from './card/scoreQuad';
-import { traceSegments } from './card/traceSegments';
+import { halveImage, reduceImage, type ReducedImage } from './card/reduceImage';
+import { FINAL_SEARCH, PROPOSAL_SEARCH, refineQuad } from './card/refineQuad';
+import { relocateSides } from './card/relocateSides';
+import { scoreQuad, type ScoredQuad } from './card/scoreQuad';
+import { selectBest } from './card/selectBest';
 
-const MIN_SCORE = 1.1;
-const C_N = 24;
-const C_STEP = 0.25;
-const C_COUNT = 5;
-const F_N = 80;
-const F_STEP = 0.12;
-const F_COUNT = 4;
+/** In a smaller frame a card's rounded corner is under two pixels wide. */
+const MIN_FRAME_SIDE_PX = 32;
+/** Tiles, phones and coasters score less; a card with one hidden corner scores more. */
+const MIN_SCORE = 0.45;
+/** Takes four clear corners and the right shape, so a finer search cannot improve on it. */
+const CONCLUSIVE_SCORE = 0.8;
+/** Candidates per scale whose sides are searched for again. */
+const RELOCATED_CANDIDATE_COUNT = 3;
+/** Relocation rarely lifts a candidate that is further behind the best. */
+const RELOCATION_SCORE_MARGIN = 0.25;
 
+/**
+ * Returns the corners of the ID-1 card in `image`, where its extended straight edges meet, or null
+ * when there is no convincing card. docs/card-detection.md explains the stages.
+ */
 export function detectCard(image: RgbaImage): Quad | null {
-  const reduced = reduceImage(image);
-  const edges = detectEdges(reduced);
-  reduced.pixels.fill(0);
-  const lines = findLines(traceSegments(edges), edges);
-  const proposals = proposeQuads(lines, edges, edges).map((quad) =>
-    mapQuad(quad, ({ x, y }) => ({
-      x: (x * image.width) / edges.width,
-      y: (y * image.height) / edges.height,
-    })),
+  if (Math.min(image.width, image.height) < MIN_FRAME_SIDE_PX) return null;
+
+  const sampler = createFrameSampler(image);
+  const fineImage = reduceImage(image);
+  const coarseImage = halveImage(fineImage);
+  try {
+    const candidates = findCandidates(sampler, coarseImage);
+    if (!candidates.some(({ score }) => score >= CONCLUSIVE_SCORE)) {
+      candidates.push(...findCandidates(sampler, fineImage));
+    }
+    const best = selectBest(candidates, 1).find(({ score }) => score >= MIN_SCORE);
+    return best ? refineQuad(sampler, best.corners, FINAL_SEARCH) : null;
+  } finally {
+    [sampler.colors, fineImage.pixels, coarseImage.pixels].forEach((buffer) => buffer.fill(0));
+  }
+}
+
+function findCandidates(sampler: FrameSampler, reducedImage: ReducedImage): ScoredQuad[] {
+  const candidates = proposeQuads(reducedImage)
+    .map((corners) => refineQuad(sampler, corners, PROPOSAL_SEARCH))
+    .map((corners) => scoreQuad(sampler, corners));
+  return selectBest(candidates, RELOCATED_CANDIDATE_COUNT, RELOCATION_SCORE_MARGIN).map(
+    (candidate) => relocateSides(sampler, candidate),
   );
-  clearEdgeMap(edges);
-  const candidates = proposals.map((proposal) => {
-    const corners = refineQuad(image, proposal, {
-      profileCount: C_N,
-      stepMm: C_STEP,
-      stepCount: C_COUNT,
-    });
-    return { corners, score: scoreQuad(image, corners) };
-  });
-  const best = candidates
-    .filter(({ score }) => score >= MIN_SCORE)
-    .sort((a, b) => b.score - a.score)[0];
-  return best
-    ? refineQuad(image, best.corners, { profileCount: F_N, stepMm: F_STEP, stepCount: F_COUNT })
-    : null;
 }

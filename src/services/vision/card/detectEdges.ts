@@ -1,4 +1,5 @@
-import type { Size } from '../../../utils/geometry';
+import type { FrameGeometry } from '../../../utils/frame';
+import { interpolatePeak } from '../outline/peaks';
 import { CHANNEL_BITS, type ReducedImage } from './reduceImage';
 
 /** Smallest colour step, in 8-bit levels. It is low because straightness rejects noise later. */
@@ -9,7 +10,7 @@ const SOBEL_GAIN = 4;
 const MIN_ALIGNMENT_COSINE = 0.94;
 
 /** Per-pixel arrays; all are zero at a pixel that is not on an edge. */
-export type EdgeMap = Size & {
+export type EdgeMap = FrameGeometry & {
   /** Euclidean RGB step in 8-bit levels. */
   contrast: Float32Array;
   /** Unit tangent, of arbitrary sign. */
@@ -25,7 +26,7 @@ type TensorField = Record<'energy' | 'cosine' | 'sine', Float32Array>;
 
 /** Thins the colour gradient by non-maximum suppression along its dominant axis. */
 export function detectEdges(image: ReducedImage): EdgeMap {
-  const { width, height } = image;
+  const { width, height, focalLengthPx } = image;
   const { energy, cosine, sine } = computeTensorField(image);
   const contrast = new Float32Array(energy.length);
   const tangentX = new Float32Array(energy.length);
@@ -48,7 +49,7 @@ export function detectEdges(image: ReducedImage): EdgeMap {
 
     const doubleSine = sine[index];
     const norm = sqrt(doubleCosine * doubleCosine + doubleSine * doubleSine) || 1;
-    const shift = (after - before) / (2 * (2 * peak - before - after));
+    const shift = interpolatePeak(before, peak, after);
     const x = index % width;
     contrast[index] = sqrt(peak) / SOBEL_GAIN;
     tangentX[index] = sqrt((1 - doubleCosine / norm) / 2) * (doubleSine > 0 ? -1 : 1);
@@ -57,7 +58,7 @@ export function detectEdges(image: ReducedImage): EdgeMap {
     pointY[index] = (index - x) / width + 0.5 + (isVertical ? 0 : shift);
   }
   [energy, cosine, sine].forEach((array) => array.fill(0));
-  return { width, height, contrast, tangentX, tangentY, pointX, pointY };
+  return { width, height, focalLengthPx, contrast, tangentX, tangentY, pointX, pointY };
 }
 
 /** An edge map is a line drawing of the photo, so it is zeroed like a copy of it. */

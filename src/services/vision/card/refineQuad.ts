@@ -1,139 +1,96 @@
-import { CARD_CORNER_RADIUS_MM, CARD_SIZE_MM } from '../../../utils/cardCalibration';
-import type { RgbaImage } from '../../../utils/frame';
-import { mapQuad, type Quad } from '../../../utils/geometry';
-import {
-  applyHomography,
-  createRectangleHomography,
-  type Homography,
-} from '../../../utils/homography';
+import { mapQuad } from '../../../utils/geometry';
+import { applyHomography } from '../../../utils/homography';
 import {
   addPoint,
-  createLineThrough,
   createMoments,
   fitLine,
+  getCrossingPosition,
   getPointOnLine,
-  getSignedDistance,
-  intersectLines,
-  type InfiniteLine,
-} from '../../../utils/infiniteLine';
-import { sampleRgb } from '../sampling';
+} from '../../../utils/lineFit';
+import { convertToAxisCoordinates, getDirection, type Axis } from '../../../utils/vector';
+import { getCardSide, type CardQuad, type CardSide } from './cardShape';
+import { findEdgePoints, type EdgePoint, type EdgeSearch } from './findEdgePoints';
+import type { FrameSampler } from './frameSampler';
 
-export type Side = { lengthMm: number; toImage: Homography };
-export type Search = { profileCount: number; stepMm: number; stepCount: number };
-const PEAK_FLOOR = 4;
-const END_MM = 1.5;
-const SHIFT_COST = 0.02;
-const PEAK_POWER = 0.5;
-const TUKEY_STEPS = 1.5;
+/** Covers the error of a line from a reduced image, and stops short of a magnetic stripe. */
+export const PROPOSAL_SEARCH: EdgeSearch = { profileCount: 24, stepMm: 0.25, stepCount: 5 };
+/** Dense and narrow, for sides that are already on the right edge. */
+export const FINAL_SEARCH: EdgeSearch = { profileCount: 80, stepMm: 0.12, stepCount: 4 };
 
-export function getSides(corners: Quad): Side[] {
-  return corners.map((_, first) => {
-    const size =
-      first % 2 ? { width: CARD_SIZE_MM.height, height: CARD_SIZE_MM.width } : CARD_SIZE_MM;
-    return {
-      lengthMm: size.width,
-      toImage: createRectangleHomography(
-        size,
-        mapQuad(corners, (_, i) => corners[(first + i) % 4]),
-      ),
-    };
-  });
+/** Fraction of the votes that a line loses per millimetre moved, so that a hidden side stays. */
+const SHIFT_COST_PER_MM = 0.02;
+/** Share of a vote that goes to the two adjacent offsets, since real edges are slightly bent. */
+const ADJACENT_VOTE = 0.8;
+/** Points further from the line, in search steps, belong to another edge. */
+const INLIER_DISTANCE_STEPS = 1.5;
+/** The fit starts within a step of the edge and converges quickly. */
+const FIT_ITERATION_COUNT = 3;
+/** A line needs more inlier weight than one point can have. */
+const MIN_INLIER_WEIGHT = 1.5;
+
+/** Moves each side to the straight edge near it in the full-resolution frame. */
+export function refineQuad(sampler: FrameSampler, corners: CardQuad, search: EdgeSearch): CardQuad {
+  const lines = corners.map((_, index) => fitSide(sampler, getCardSide(corners, index), search));
+  return mapQuad(corners, (_, index) =>
+    getPointOnLine(lines[index], getCrossingPosition(lines[index], lines[(index + 3) % 4])),
+  );
 }
 
-export function refineQuad(image: RgbaImage, corners: Quad, search: Search): Quad {
-  const lines = getSides(corners).map((side) => fitSide(image, side, search));
-  return mapQuad(corners, (_, i) => intersectLines(lines[(i + 3) % 4], lines[i]));
-}
-
-function fitSide(
-  image: RgbaImage,
-  { lengthMm, toImage }: Side,
-  { profileCount, stepMm, stepCount }: Search,
-): InfiniteLine {
-  const half = stepCount + 2,
-    count = 2 * half + 1;
-  const colors = new Float32Array(3 * count),
-    gradient = new Float32Array(count);
-  const peaks: { x: number; y: number; weight: number }[] = [];
-  for (let p = 0; p < profileCount; p++) {
-    const t = p / (profileCount - 1);
-    const x = END_MM + (lengthMm - 2 * END_MM) * (0.3 * t + 0.7 * t * t * (3 - 2 * t));
-    const arc = Math.max(0, CARD_CORNER_RADIUS_MM - Math.min(x, lengthMm - x));
-    const inset = CARD_CORNER_RADIUS_MM - Math.sqrt(CARD_CORNER_RADIUS_MM ** 2 - arc * arc);
-    const a = applyHomography(toImage, { x, y: inset }),
-      b = applyHomography(toImage, { x, y: inset + stepMm });
-    for (let i = 0; i < count; i++)
-      sampleRgb(
-        image,
-        a.x + (b.x - a.x) * (i - half),
-        a.y + (b.y - a.y) * (i - half),
-        colors,
-        3 * i,
-      );
-    let max = 0;
-    for (let i = 1; i < count - 1; i++) {
-      gradient[i] = Math.sqrt(getSquaredDifference(colors, i - 1, i + 1));
-      if (gradient[i] > max) max = gradient[i];
-    }
-    for (let i = 2; i < count - 2; i++) {
-      const g = gradient[i],
-        before = gradient[i - 1],
-        after = gradient[i + 1];
-      if (g <= before || g < after || g < 0.15 * max) continue;
-      peaks.push({
-        x,
-        y: (i - half + (after - before) / (2 * (2 * g - before - after))) * stepMm,
-        weight: ((g / max) ** PEAK_POWER * g) / (g + PEAK_FLOOR),
-      });
-    }
+/** Returns the side's line in frame coordinates. */
+function fitSide(sampler: FrameSampler, side: CardSide, search: EdgeSearch): Axis {
+  const points = findEdgePoints(sampler, side, search);
+  let line = findDominantLine(points, side.lengthMm, search);
+  for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
+    line = fitInliers(points, line, INLIER_DISTANCE_STEPS * search.stepMm);
   }
-  colors.fill(0);
-  let best = -Infinity,
-    bestSlope = 0,
-    bestOffset = 0;
-  const votes = gradient;
-  for (let slope = -stepCount; slope <= stepCount; slope++) {
+  const origin = applyHomography(side.toImage, line.origin);
+  return {
+    origin,
+    direction: getDirection(origin, applyHomography(side.toImage, getPointOnLine(line, 1))),
+  };
+}
+
+/** Hough transform over the side's offset at its middle and its rise to one end, both in steps. */
+function findDominantLine(
+  points: EdgePoint[],
+  lengthMm: number,
+  { profileCount, stepMm, stepCount }: EdgeSearch,
+): Axis {
+  const centerBin = stepCount + 2;
+  const votes = new Float32Array(2 * centerBin + 1);
+  let best = { score: -Infinity, rise: 0, offset: 0 };
+  for (let rise = -stepCount; rise <= stepCount; rise++) {
     votes.fill(0);
-    for (let i = 0; i < peaks.length; i++) {
-      const peak = peaks[i];
-      const bin = peak.y / stepMm - slope * ((2 * peak.x) / lengthMm - 1) + half;
-      const near = (bin + 0.5) | 0;
-      if (near < 1 || near > count - 2) continue;
-      votes[near] += peak.weight;
-      votes[near - 1] += peak.weight * (near + 0.5 - bin) * 0.8;
-      votes[near + 1] += peak.weight * (bin - near + 0.5) * 0.8;
+    for (let index = 0; index < points.length; index++) {
+      const { x, y, weight } = points[index];
+      const position = centerBin + 0.5 + y / stepMm - rise * ((2 * x) / lengthMm - 1);
+      const bin = position | 0;
+      if (bin < 1 || bin >= 2 * centerBin) continue;
+      votes[bin - 1] += weight * ADJACENT_VOTE * (bin + 1 - position);
+      votes[bin] += weight;
+      votes[bin + 1] += weight * ADJACENT_VOTE * (position - bin);
     }
-    for (let i = 0; i < count; i++) {
-      const score =
-        votes[i] / profileCount - SHIFT_COST * stepMm * (Math.abs(slope) + Math.abs(i - half));
-      if (score > best) {
-        best = score;
-        bestSlope = slope;
-        bestOffset = i - half;
-      }
+    for (let offset = -stepCount; offset <= stepCount; offset++) {
+      const shiftMm = stepMm * (Math.abs(rise) + Math.abs(offset));
+      const score = votes[centerBin + offset] / profileCount - SHIFT_COST_PER_MM * shiftMm;
+      if (score > best.score) best = { score, rise, offset };
     }
   }
-  let line = createLineThrough(
-    { x: 0, y: (bestOffset - bestSlope) * stepMm },
-    { x: lengthMm, y: (bestOffset + bestSlope) * stepMm },
-  );
-  for (let iteration = 0; iteration < 3; iteration++) {
-    const moments = createMoments();
-    for (let i = 0; i < peaks.length; i++) {
-      const r = getSignedDistance(line, peaks[i]) / (TUKEY_STEPS * stepMm);
-      if (r * r < 1) addPoint(moments, peaks[i].x, peaks[i].y, peaks[i].weight * (1 - r * r) ** 2);
-    }
-    if (moments.weight > 1.5) line = fitLine(moments);
-  }
-  return createLineThrough(
-    applyHomography(toImage, line),
-    applyHomography(toImage, getPointOnLine(line, 1)),
-  );
+  const origin = { x: 0, y: (best.offset - best.rise) * stepMm };
+  return {
+    origin,
+    direction: getDirection(origin, { x: lengthMm, y: (best.offset + best.rise) * stepMm }),
+  };
 }
 
-export function getSquaredDifference(colors: Float32Array, a: number, b: number): number {
-  const red = colors[3 * a] - colors[3 * b],
-    green = colors[3 * a + 1] - colors[3 * b + 1],
-    blue = colors[3 * a + 2] - colors[3 * b + 2];
-  return red * red + green * green + blue * blue;
+/** One iteration of reweighted least squares with Tukey's biweight. */
+function fitInliers(points: EdgePoint[], line: Axis, maxDistanceMm: number): Axis {
+  const moments = createMoments();
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const residual = convertToAxisCoordinates(line, point).y / maxDistanceMm;
+    const closeness = 1 - residual * residual;
+    if (closeness > 0) addPoint(moments, point.x, point.y, point.weight * closeness * closeness);
+  }
+  return moments.weight >= MIN_INLIER_WEIGHT ? fitLine(moments) : line;
 }

@@ -1,76 +1,61 @@
-import { CARD_CORNER_RADIUS_MM } from '../../../utils/cardCalibration';
-import type { RgbaImage } from '../../../utils/frame';
-import type { Quad } from '../../../utils/geometry';
-import { applyHomography, type Homography } from '../../../utils/homography';
-import { sampleRgb } from '../sampling';
-import { getShapeCost } from './cardShape';
-import { getSides, getSquaredDifference } from './refineQuad';
+import { CARD_CORNER_RADIUS_MM, CARD_SIZE_MM } from '../../../utils/cardCalibration';
+import { getCardSide, getShapeError, type CardQuad, type CardSide } from './cardShape';
+import {
+  createArcProbes,
+  createCornerProbes,
+  createSideProbes,
+  measureEvidence,
+} from './edgeEvidence';
+import type { FrameSampler } from './frameSampler';
 
-const PROBE_MM = 0.35;
-const PROBE_FLOOR = 5;
-const TANGENT_WEIGHT = 6;
-const SIDE_PROBES = 24;
-const ARC_SLACK = 0.3;
+// The weights are relative to the mean evidence of the four rounded corners.
+/** Part of a larger object has three good sides and one missing. */
+const WEAKEST_SIDE_WEIGHT = 0.4;
+/** The clearest side shows what evidence this photo can give, so more is asked of a clean one. */
+const CLEAREST_SIDE_WEIGHT = 0.22;
+/** Edges that run into the tip of a corner belong to a tile, a sheet or a printed stripe. */
+const SHARP_TIP_WEIGHT = 0.33;
+/** Per deviation of shape error. */
+const SHAPE_WEIGHT = 0.1;
 
-export function measureQuad(image: RgbaImage, corners: Quad): Record<string, number[]> {
-  const colors = new Float32Array(12);
-  const probe = (h: Homography, x: number, y: number, angle: number): number => {
-    const nx = Math.sin(angle) * PROBE_MM,
-      ny = Math.cos(angle) * PROBE_MM;
-    const c = applyHomography(h, { x, y }),
-      n = applyHomography(h, { x: x + nx, y: y + ny }),
-      t = applyHomography(h, { x: x + ny, y: y - nx });
-    if (c.x < 0 || c.y < 0 || c.x > image.width || c.y > image.height) return 0;
-    sampleRgb(image, n.x, n.y, colors, 0);
-    sampleRgb(image, 2 * c.x - n.x, 2 * c.y - n.y, colors, 3);
-    sampleRgb(image, t.x, t.y, colors, 6);
-    sampleRgb(image, 2 * c.x - t.x, 2 * c.y - t.y, colors, 9);
-    const across = getSquaredDifference(colors, 0, 1);
-    return (
-      across / (across + TANGENT_WEIGHT * getSquaredDifference(colors, 2, 3) + PROBE_FLOOR ** 2)
-    );
-  };
-  const mean = (v: number[]): number => v.reduce((a, b) => a + b) / v.length;
-  const sides = getSides(corners),
-    r = CARD_CORNER_RADIUS_MM;
-  const result = {
-    side: sides.map(({ lengthMm, toImage }) =>
-      mean(
-        Array.from({ length: SIDE_PROBES }, (_, i) =>
-          probe(toImage, r + ((lengthMm - 2 * r) * i) / (SIDE_PROBES - 1), 0, 0),
-        ),
-      ),
-    ),
-    arc: sides.map(({ toImage }) =>
-      Math.max(
-        ...[-1, 0, 1].map((k) => {
-          const q = r + (k * ARC_SLACK) / 0.414;
-          return mean(
-            [20, 32, 45, 58, 70].map((d) => {
-              const a = (d * Math.PI) / 180;
-              return probe(toImage, q - q * Math.sin(a), q - q * Math.cos(a), a);
-            }),
-          );
-        }),
-      ),
-    ),
-    over: sides.flatMap(({ lengthMm, toImage }) =>
-      [0, 1].map((e) =>
-        mean([0.5, -1, -2, -3.5].map((x) => probe(toImage, e ? lengthMm - x : x, 0, 0))),
-      ),
-    ),
-    stub: sides.flatMap(({ lengthMm, toImage }) =>
-      [0, 1].map((e) => mean([3, 4, 5].map((x) => probe(toImage, e ? lengthMm - x : x, 0, 0)))),
-    ),
-  };
-  colors.fill(0);
-  return result;
+/** ISO/IEC 7810 allows 0.3 mm; wear, thickness and errors in the sides add as much again. */
+const RADIUS_TOLERANCE_MM = 0.6;
+/** Probes about 0.5 mm apart on an arc and 3 mm apart on a side are nearly independent. */
+const ARC_PROBE_COUNT = 7;
+const SIDE_PROBE_COUNT = 24;
+/** Over this distance from the corner, the extended sides are clear of the rounded outline. */
+const TIP_LENGTH_MM = 0.8;
+
+const PROBES_BY_RADIUS = [-1, 0, 1].map((sign) =>
+  createArcProbes(CARD_CORNER_RADIUS_MM + sign * RADIUS_TOLERANCE_MM, ARC_PROBE_COUNT),
+);
+const LONG_AND_SHORT_SIDE_PROBES = [CARD_SIZE_MM.width, CARD_SIZE_MM.height].map((lengthMm) =>
+  createSideProbes(CARD_CORNER_RADIUS_MM, lengthMm - CARD_CORNER_RADIUS_MM, SIDE_PROBE_COUNT),
+);
+const TIP_PROBES = createCornerProbes(TIP_LENGTH_MM / 2, TIP_LENGTH_MM, 2).flat();
+
+export type ScoredQuad = { corners: CardQuad; score: number };
+
+/** Scores `corners` on the full-resolution frame: about 1 for a clear card, -Infinity at worst. */
+export function scoreQuad(sampler: FrameSampler, corners: CardQuad): ScoredQuad {
+  const shapeError = getShapeError(corners, sampler.image);
+  if (shapeError === Infinity) return { corners, score: -Infinity };
+
+  const sides = corners.map((_, index) => getCardSide(corners, index));
+  const sideEvidence = sides.map(({ toImage }, index) =>
+    measureEvidence(sampler, toImage, LONG_AND_SHORT_SIDE_PROBES[index % 2]),
+  );
+  const score =
+    sides.reduce((sum, side) => sum + scoreCorner(sampler, side), 0) / sides.length +
+    WEAKEST_SIDE_WEIGHT * Math.min(...sideEvidence) -
+    CLEAREST_SIDE_WEIGHT * Math.max(...sideEvidence) -
+    SHAPE_WEIGHT * shapeError;
+  return { corners, score };
 }
 
-export function scoreQuad(image: RgbaImage, corners: Quad): number {
-  const shape = getShapeCost(corners, image);
-  if (shape === Infinity) return -Infinity;
-  const mean = (v: number[]): number => v.reduce((a, b) => a + b) / v.length;
-  const m = measureQuad(image, corners);
-  return mean(m.side) + mean(m.arc) - 0.5 * mean(m.over) - 0.1 * shape;
+function scoreCorner(sampler: FrameSampler, { toImage }: CardSide): number {
+  const arcEvidence = PROBES_BY_RADIUS.map((probes) => measureEvidence(sampler, toImage, probes));
+  return (
+    Math.max(...arcEvidence) - SHARP_TIP_WEIGHT * measureEvidence(sampler, toImage, TIP_PROBES)
+  );
 }

@@ -1,45 +1,47 @@
-import type { Point } from '../../../utils/geometry';
+import type { Line, Point } from '../../../utils/geometry';
 import {
   addPoint,
   createMoments,
   fitLine,
   getPointOnLine,
-  getPositionOnLine,
-  type InfiniteLine,
   type PointMoments,
-} from '../../../utils/infiniteLine';
+} from '../../../utils/lineFit';
+import { convertToAxisCoordinates, type Axis } from '../../../utils/vector';
 import { findEdgePixel, type EdgeMap } from './detectEdges';
 
 /** Shorter runs of aligned pixels are common in noise and texture. */
-const MIN_SEGMENT_LENGTH_PX = 10;
+const MIN_SEGMENT_LENGTH_PX = 8;
 /** Seeds lie on a grid that every segment of the minimum length crosses. */
 const SEED_SPACING_PX = 6;
+/** A seed needs aligned pixels this far away on both sides, which rejects most noise cheaply. */
+const SEED_RADIUS_PX = 2;
 /** An edge is interrupted for about this length where another edge meets it. */
 const MAX_GAP_PX = 4;
-/** Until this many pixels are traced, the seed's gradient is a better direction than a fit. */
+/** Over fewer pixels, the seed's gradient gives a better direction than a fit. */
 const REFIT_INTERVAL_PX = 4;
 /** Colour step, in 8-bit levels, at which a pixel counts half: wood grain ranks below outlines. */
-const HALF_WEIGHT_CONTRAST = 10;
+const HALF_WEIGHT_CONTRAST = 25;
 
 export type Segment = {
-  start: Point;
-  end: Point;
+  line: Axis;
+  ends: Line;
+  /** Each edge pixel has a weight of 1. */
   moments: PointMoments;
-  /** Length in pixels, discounted for low contrast. */
+  /** Number of edge pixels, discounted for low contrast. */
   strength: number;
 };
 
-type Trace = { line: InfiniteLine; moments: PointMoments; strength: number };
+type Trace = Omit<Segment, 'ends'> & { seed: Axis };
 
 /** Returns the straight runs of edge pixels. */
 export function traceSegments(edges: EdgeMap): Segment[] {
-  const { width, height, tangentX, tangentY } = edges;
+  const { width, height, contrast } = edges;
   const visited = new Uint8Array(width * height);
   const segments: Segment[] = [];
   for (let y = 0; y < height; y++) {
     const step = y % SEED_SPACING_PX === 0 ? 1 : SEED_SPACING_PX;
     for (let index = y * width, end = index + width; index < end; index += step) {
-      if (edges.contrast[index] === 0 || visited[index]) continue;
+      if (contrast[index] === 0 || visited[index] || !isSeed(edges, index)) continue;
       const segment = traceSegment(edges, visited, index);
       if (segment) segments.push(segment);
     }
@@ -48,64 +50,59 @@ export function traceSegments(edges: EdgeMap): Segment[] {
   return segments;
 }
 
-function traceSegment(edges: EdgeMap, visited: Uint8Array, seedIndex: number): Segment | null {
-  const x = edges.pointX[seedIndex];
-  const y = edges.pointY[seedIndex];
-  const directionX = edges.tangentX[seedIndex];
-  const directionY = edges.tangentY[seedIndex];
-  for (let step = -2; step <= 2; step += 4) {
-    if (
-      findEdgePixel(edges, x + step * directionX, y + step * directionY, directionX, directionY) < 0
-    )
-      return null;
+function isSeed(edges: EdgeMap, index: number): boolean {
+  const tangentX = edges.tangentX[index];
+  const tangentY = edges.tangentY[index];
+  for (let offset = -SEED_RADIUS_PX; offset <= SEED_RADIUS_PX; offset += 2 * SEED_RADIUS_PX) {
+    const x = edges.pointX[index] + offset * tangentX;
+    const y = edges.pointY[index] + offset * tangentY;
+    if (findEdgePixel(edges, x, y, tangentX, tangentY) < 0) return false;
   }
-  const trace = { line: { x, y, directionX, directionY }, moments: createMoments(), strength: 0 };
-  const start = extendTrace(edges, visited, trace, { x, y, directionX, directionY });
-  const end = extendTrace(edges, visited, trace, {
-    x,
-    y,
-    directionX: -directionX,
-    directionY: -directionY,
-  });
-  const { moments, strength } = trace;
-  if (moments.weight < MIN_SEGMENT_LENGTH_PX) return null;
-  const line = fitLine(moments);
-  return {
-    start: getPointOnLine(line, getPositionOnLine(line, start)),
-    end: getPointOnLine(line, getPositionOnLine(line, end)),
-    moments,
-    strength,
-  };
+  return true;
 }
 
-/** Follows the edge from the origin of `ray`, refitting `trace`, and returns its last point. */
-function extendTrace(edges: EdgeMap, visited: Uint8Array, trace: Trace, ray: InfiniteLine): Point {
-  const last = { x: ray.x, y: ray.y };
-  for (let gap = 0; gap <= MAX_GAP_PX;) {
-    const { x, y, directionX, directionY } = trace.line;
-    const step = directionX * ray.directionX + directionY * ray.directionY > 0 ? 1 : -1;
-    const refitWeight = trace.moments.weight + REFIT_INTERVAL_PX;
-    let position = getPositionOnLine(trace.line, last);
-    while (gap <= MAX_GAP_PX && trace.moments.weight < refitWeight) {
+function traceSegment(edges: EdgeMap, visited: Uint8Array, seedIndex: number): Segment | null {
+  const seed = {
+    origin: { x: edges.pointX[seedIndex], y: edges.pointY[seedIndex] },
+    direction: { x: edges.tangentX[seedIndex], y: edges.tangentY[seedIndex] },
+  };
+  const trace = { seed, line: seed, moments: createMoments(), strength: 0 };
+  const start = extendTrace(edges, visited, trace, 1);
+  const end = extendTrace(edges, visited, trace, -1);
+  const { moments, strength } = trace;
+  if (moments.weight < MIN_SEGMENT_LENGTH_PX) return null;
+
+  const line = fitLine(moments);
+  const projectPoint = (point: Point): Point =>
+    getPointOnLine(line, convertToAxisCoordinates(line, point).x);
+  return { line, ends: [projectPoint(start), projectPoint(end)], moments, strength };
+}
+
+/** Follows the edge along `sign` times the seed's direction, updating `trace`; returns its end. */
+function extendTrace(edges: EdgeMap, visited: Uint8Array, trace: Trace, sign: number): Point {
+  const { seed, moments } = trace;
+  const end = { x: seed.origin.x, y: seed.origin.y };
+  let gapPx = 0;
+  while (gapPx <= MAX_GAP_PX) {
+    const { origin, direction } = trace.line;
+    const step = direction.x * seed.direction.x + direction.y * seed.direction.y > 0 ? sign : -sign;
+    const refitWeight = moments.weight + REFIT_INTERVAL_PX;
+    let position = convertToAxisCoordinates(trace.line, end).x;
+    while (gapPx <= MAX_GAP_PX && moments.weight < refitWeight) {
       position += step;
-      const index = findEdgePixel(
-        edges,
-        x + position * directionX,
-        y + position * directionY,
-        directionX,
-        directionY,
-      );
-      gap++;
+      gapPx++;
+      const x = origin.x + position * direction.x;
+      const y = origin.y + position * direction.y;
+      const index = findEdgePixel(edges, x, y, direction.x, direction.y);
       if (index < 0 || visited[index]) continue;
-      gap = 0;
+      gapPx = 0;
       visited[index] = 1;
-      last.x = edges.pointX[index];
-      last.y = edges.pointY[index];
-      addPoint(trace.moments, last.x, last.y, 1);
-      const contrast = edges.contrast[index];
-      trace.strength += contrast / (contrast + HALF_WEIGHT_CONTRAST);
+      end.x = edges.pointX[index];
+      end.y = edges.pointY[index];
+      addPoint(moments, end.x, end.y, 1);
+      trace.strength += edges.contrast[index] / (edges.contrast[index] + HALF_WEIGHT_CONTRAST);
     }
-    if (gap === 0) trace.line = fitLine(trace.moments);
+    if (gapPx === 0) trace.line = fitLine(moments);
   }
-  return last;
+  return end;
 }
