@@ -4,6 +4,7 @@ import { createCaptureStore, type CaptureState, type CaptureStore } from '../ser
 import type { Subject } from '../utils/measurement';
 import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';
+import { useWindowEvent } from './useWindowEvent';
 
 type CaptureFlow = { store: CaptureStore; state: CaptureState; isForeground: boolean };
 
@@ -19,6 +20,9 @@ export function useCaptureFlow(subject: Subject): CaptureFlow {
       void setScreenProtection(false);
     };
   }, [store, setScreenProtection]);
+
+  // A browser can keep a page that it has left in its back-forward cache.
+  useWindowEvent('pagehide', store.releaseFrame);
 
   return { store, state: useStore(store), isForeground: useIsForeground(store.setForeground) };
 }

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowEvent } from './useWindowEvent';
 
 export type LeaveGuard = { isPending: boolean; confirmLeave(): void; cancelLeave(): void };
 
@@ -14,6 +15,10 @@ export function useLeaveGuard(hasUnsavedChanges: boolean, submitActionType?: str
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (action.type === submitActionType) navigation.dispatch(action);
     else setPendingAction(action);
+  });
+
+  useWindowEvent('beforeunload', (event) => {
+    if (hasUnsavedChanges) event.preventDefault();
   });
 
   return {

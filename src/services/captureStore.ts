@@ -79,10 +79,7 @@ export function createCaptureStore(defaultShape: TargetShape): CaptureStore {
   }
 
   function expireFrame(): void {
-    const state = store.getState();
-    if ('frame' in state || (state.step === 'capture' && state.isCapturing)) {
-      releaseFrame({ ...INITIAL_STATE, isFrameExpired: true });
-    }
+    if ('frame' in store.getState()) releaseFrame({ ...INITIAL_STATE, isFrameExpired: true });
   }
 
   function updateMarking(
@@ -156,12 +153,14 @@ export function createCaptureStore(defaultShape: TargetShape): CaptureStore {
     },
     releaseFrame: () => releaseFrame(INITIAL_STATE),
     setForeground(isForeground): void {
-      if (!isForeground) {
-        background ??= {
+      if (!isForeground && !background) {
+        // The camera stops in the background, so a capture in progress may never settle.
+        if (store.getState().step === 'capture') releaseFrame(INITIAL_STATE);
+        background = {
           startTimeMs: Date.now(),
           timeout: setTimeout(expireFrame, BACKGROUND_TIMEOUT_MS + 1),
         };
-      } else if (background) {
+      } else if (isForeground && background) {
         // A phone suspends timers in the background. A negative duration means a changed clock.
         const durationMs = Date.now() - background.startTimeMs;
         if (durationMs > BACKGROUND_TIMEOUT_MS || durationMs < 0) expireFrame();

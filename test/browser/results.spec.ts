@@ -42,6 +42,14 @@ test.describe('an unsaved result', () => {
     await expect(app.getElement(page, 'starting-size')).toHaveText(['24 mm']);
   });
 
+  test('makes the browser ask before the tab closes', async ({ page }) => {
+    await expect(app.getElement(page, 'starting-size')).toBeVisible();
+    const dialog = page.waitForEvent('dialog');
+    await page.close({ runBeforeUnload: true });
+    expect((await dialog).type()).toBe('beforeunload');
+    await (await dialog).dismiss();
+  });
+
   test('survives a dismissed permission sheet, gains a photographed side and can be replaced', async ({
     page,
   }) => {

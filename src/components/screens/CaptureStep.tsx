@@ -77,6 +77,7 @@ export function CaptureStep({
 
   function retryCamera(): void {
     onRetry();
+    store.releaseFrame();
     setFailure(null);
   }
 

@@ -85,7 +85,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, minWidth: '49%' },
+  half: { flexGrow: 1, minWidth: '49.6%' },
   measureTile: { padding: SPACING.lg, paddingRight: 0, gap: SPACING.md },
   about: {
     flexDirection: 'row',

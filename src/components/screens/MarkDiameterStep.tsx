@@ -22,6 +22,10 @@ const CARD_MARGIN_MM = 12;
 const NO_POINTS: Point[] = [];
 const HANDLE_LABELS = ['Line end 1', 'Line end 2'];
 const SHAPE_LABELS: Record<TargetShape, string> = { cylinder: 'Rounded', flat: 'Flat' };
+const SIDE_INSTRUCTION =
+  'Check that the line spans the widest part, not the areola. Use Rounded for a nipple.';
+const PRACTICE_INSTRUCTION =
+  'Check that the line spans its width. A coin is Flat and a battery is Rounded.';
 
 function LineErrorBanner({
   reason,
@@ -62,7 +66,6 @@ export function MarkDiameterStep({
   );
   const result = marking && measureDiameter(calibration, marking.line, marking.shape);
   const targetName = isPractice ? 'coin or battery' : 'nipple';
-  const extent = isPractice ? 'its width, not its length' : 'the widest part, not the areola';
 
   function markTarget(framePosition: Point, pagePosition: Point): void {
     // The first tap zooms, so the second of a double tap would land beside the target.
@@ -117,7 +120,7 @@ export function MarkDiameterStep({
                 detail={`Tap the ${targetName} again, or drag the ends to its edges.`}
               />
             ) : (
-              <Instruction text={`Check that the line spans ${extent}.`} />
+              <Instruction text={isPractice ? PRACTICE_INSTRUCTION : SIDE_INSTRUCTION} />
             )}
           </>
         ) : (
