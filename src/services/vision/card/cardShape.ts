@@ -1,20 +1,19 @@
-import { recoverCameraPose } from '../../../utils/cameraPose';
 import { CARD_SIZE_MM } from '../../../utils/cardCalibration';
-import type { FrameGeometry } from '../../../utils/frame';
+import { getFocalLengthPx, type FrameGeometry } from '../../../utils/frame';
 import { getSignedArea, isConvex, mapQuad, type Quad } from '../../../utils/geometry';
 import { createRectangleHomography, type Homography } from '../../../utils/homography';
 
 /** Well under the area that can be calibrated, so that the user can be told to move closer. */
 export const MIN_AREA_FRACTION = 0.03;
-/** Beyond this tilt the card's thickness and foreshortening hide its corners. */
-const MAX_TILT_DEGREES = 65;
-/** Typical ratio error and skew in radians of a card seen head-on: lens distortion and flex. */
-const FRONTAL_DEVIATION = 0.015;
-/** The same per squared sine of the tilt, from an unknown focal length or a cropped frame. */
-const OBLIQUE_DEVIATION = 0.1;
+/** Typical relative error of the side ratio, and skew in radians, from lens distortion and flex. */
+const ANISOTROPY_DEVIATION = 0.015;
+/** Typical error in the logarithm of the focal length, from another lens, zoom or cropping. */
+const LOG_FOCAL_DEVIATION = 0.2;
+/** Tries 0.74 to 2.5 times the focal length, in steps that a tilted card cannot tell apart. */
+const LOG_FOCAL_SCALES = Array.from({ length: 25 }, (_, index) => 0.05 * index - 0.3);
+const SQUARED_FOCAL_SCALES = LOG_FOCAL_SCALES.map((logScale) => Math.exp(2 * logScale));
 /** In deviations. No evidence from edges or corners outweighs a larger error. */
 const MAX_SHAPE_ERROR = 10;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Corners in clockwise order, with a long edge first. */
 export type CardQuad = Quad;
@@ -36,15 +35,31 @@ export function getCardSide(corners: CardQuad, index: number, winding: 1 | -1 = 
  */
 export function getShapeError(corners: CardQuad, frame: FrameGeometry): number {
   const minArea = MIN_AREA_FRACTION * frame.width * frame.height;
-  const pose = recoverCameraPose(createRectangleHomography(CARD_SIZE_MM, corners), frame);
-  const deviation =
-    FRONTAL_DEVIATION + OBLIQUE_DEVIATION * Math.sin(pose.tiltDegrees * RADIANS_PER_DEGREE) ** 2;
-  const error =
-    Math.hypot(Math.log(pose.axisRatio), pose.skewDegrees * RADIANS_PER_DEGREE) / deviation;
-  const isPlausible =
-    error <= MAX_SHAPE_ERROR &&
-    pose.tiltDegrees <= MAX_TILT_DEGREES &&
-    getSignedArea(corners) >= minArea &&
-    isConvex(corners);
-  return isPlausible ? error : Infinity;
+  if (!(getSignedArea(corners) >= minArea)) return Infinity;
+
+  // The first two columns of inverse(K) * H are the card's axes in camera space. Those of a card
+  // are perpendicular and equally long. Scaling the focal length scales only their z components.
+  const matrix = createRectangleHomography(CARD_SIZE_MM, corners);
+  const focalLengthPx = getFocalLengthPx(frame);
+  const ux = matrix[0] - (matrix[6] * frame.width) / 2;
+  const uy = matrix[3] - (matrix[6] * frame.height) / 2;
+  const uz = matrix[6] * focalLengthPx;
+  const vx = matrix[1] - (matrix[7] * frame.width) / 2;
+  const vy = matrix[4] - (matrix[7] * frame.height) / 2;
+  const vz = matrix[7] * focalLengthPx;
+
+  let minSquaredError = Infinity;
+  for (let index = 0; index < LOG_FOCAL_SCALES.length; index++) {
+    const squaredScale = SQUARED_FOCAL_SCALES[index];
+    const uu = ux * ux + uy * uy + uz * uz * squaredScale;
+    const uv = ux * vx + uy * vy + uz * vz * squaredScale;
+    const vv = vx * vx + vy * vy + vz * vz * squaredScale;
+    const ratioError = (uu - vv) / (uu + vv) / ANISOTROPY_DEVIATION;
+    const skewError = (2 * uv) / (uu + vv) / ANISOTROPY_DEVIATION;
+    const focalError = LOG_FOCAL_SCALES[index] / LOG_FOCAL_DEVIATION;
+    const squaredError = ratioError * ratioError + skewError * skewError + focalError * focalError;
+    if (squaredError < minSquaredError) minSquaredError = squaredError;
+  }
+  const error = Math.sqrt(minSquaredError);
+  return error <= MAX_SHAPE_ERROR && isConvex(corners) ? error : Infinity;
 }

@@ -1,9 +1,10 @@
 import type { FrameGeometry } from '../../../utils/frame';
 import { interpolatePeak } from '../outline/peaks';
+import { BRIGHTNESS_DISCOUNT } from './frameSampler';
 import { CHANNEL_BITS, type ReducedImage } from './reduceImage';
 
-/** Smallest colour step, in 8-bit levels. It is low because straightness rejects noise later. */
-const MIN_EDGE_CONTRAST = 3;
+/** A grey step of about two levels. It is low because straightness rejects noise later. */
+const MIN_EDGE_CONTRAST = 1.5;
 /** Response of the Sobel kernel to a step of one level. */
 const SOBEL_GAIN = 4;
 /** Cosine of 20 degrees, the direction error of a faint edge pixel. */
@@ -11,7 +12,7 @@ const MIN_ALIGNMENT_COSINE = 0.94;
 
 /** Per-pixel arrays; all are zero at a pixel that is not on an edge. */
 export type EdgeMap = FrameGeometry & {
-  /** Euclidean RGB step in 8-bit levels. */
+  /** As defined at `BRIGHTNESS_DISCOUNT`. */
   contrast: Float32Array;
   /** Unit tangent, of arbitrary sign. */
   tangentX: Float32Array;
@@ -95,6 +96,7 @@ function computeTensorField({ width, height, pixels }: ReducedImage): TensorFiel
   const sine = new Float32Array(pixels.length);
   const greenShift = CHANNEL_BITS;
   const redShift = 2 * CHANNEL_BITS;
+  const discount = BRIGHTNESS_DISCOUNT / 3;
   const mask = (1 << CHANNEL_BITS) - 1;
 
   for (let y = 1; y < height - 1; y++) {
@@ -114,11 +116,13 @@ function computeTensorField({ width, height, pixels }: ReducedImage): TensorFiel
       const greenY = ((bottom >> greenShift) & mask) - ((top >> greenShift) & mask);
       const blueX = (right & mask) - (left & mask);
       const blueY = (bottom & mask) - (top & mask);
-      const xx = redX * redX + greenX * greenX + blueX * blueX;
-      const yy = redY * redY + greenY * greenY + blueY * blueY;
+      const sumX = redX + greenX + blueX;
+      const sumY = redY + greenY + blueY;
+      const xx = redX * redX + greenX * greenX + blueX * blueX - discount * sumX * sumX;
+      const yy = redY * redY + greenY * greenY + blueY * blueY - discount * sumY * sumY;
       energy[index] = xx + yy;
       cosine[index] = xx - yy;
-      sine[index] = 2 * (redX * redY + greenX * greenY + blueX * blueY);
+      sine[index] = 2 * (redX * redY + greenX * greenY + blueX * blueY - discount * sumX * sumY);
     }
   }
   return { energy, cosine, sine };

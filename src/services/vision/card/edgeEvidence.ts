@@ -1,17 +1,16 @@
 import type { Homography } from '../../../utils/homography';
 import { createDirection, type Axis } from '../../../utils/vector';
 import { sampleRgb } from '../sampling';
-import { RADIANS_PER_DEGREE } from './cardShape';
 import { getSquaredContrast, type FrameSampler } from './frameSampler';
 
 /** Spans a blurred edge, yet tells a rounded corner from a sharp one, which is 1.3 mm away. */
 const PROBE_RADIUS_MM = 0.3;
 /** With this weight an edge that is 22 degrees off the expected direction counts half. */
 const TANGENT_WEIGHT = 6;
-/** Colour step, in 8-bit levels, that counts half. It keeps smooth shading from counting. */
-const HALF_EVIDENCE_CONTRAST = 5;
+/** Contrast that counts half. It keeps smooth shading from counting. */
+const HALF_EVIDENCE_CONTRAST = 3;
 /** Probes keep this close to an arc's middle, where straight edges give no evidence. */
-const ARC_HALF_ANGLE_DEGREES = 26;
+const ARC_HALF_ANGLE_RADIANS = 0.45;
 
 /** A point of the expected outline in side coordinates, directed along the outline's normal. */
 export type Probe = Axis;
@@ -36,8 +35,8 @@ export function createCornerProbes(startMm: number, endMm: number, count: number
 /** Returns `count` probes on the arc that rounds the corner at the origin. */
 export function createArcProbes(radiusMm: number, count: number): Probe[] {
   return Array.from({ length: count }, (_, index) => {
-    const degrees = 45 + ARC_HALF_ANGLE_DEGREES * ((2 * index) / (count - 1) - 1);
-    const direction = createDirection(degrees * RADIANS_PER_DEGREE);
+    const angle = Math.PI / 4 + ARC_HALF_ANGLE_RADIANS * ((2 * index) / (count - 1) - 1);
+    const direction = createDirection(angle);
     return {
       origin: { x: radiusMm * (1 - direction.x), y: radiusMm * (1 - direction.y) },
       direction,

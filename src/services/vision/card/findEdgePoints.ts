@@ -12,8 +12,8 @@ const END_MARGIN_MM = 1.5;
 const END_DENSITY = 0.7;
 /** Gradient peaks below this fraction of a profile's strongest are noise or sharpening halos. */
 const MIN_PEAK_FRACTION = 0.15;
-/** Colour step, in 8-bit levels, at which a peak counts half: about the noise of a dim photo. */
-const NOISE_CONTRAST = 4;
+/** Contrast at which a peak counts half: about the noise of a dim photo. */
+const NOISE_CONTRAST = 3;
 
 /** `profileCount` profiles cross a side, each reaching `stepCount` steps inwards and outwards. */
 export type EdgeSearch = { profileCount: number; stepMm: number; stepCount: number };

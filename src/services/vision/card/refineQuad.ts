@@ -13,7 +13,7 @@ import { findEdgePoints, type EdgePoint, type EdgeSearch } from './findEdgePoint
 import type { FrameSampler } from './frameSampler';
 
 /** Covers the error of a line from a reduced image, and stops short of a magnetic stripe. */
-export const PROPOSAL_SEARCH: EdgeSearch = { profileCount: 24, stepMm: 0.25, stepCount: 5 };
+export const PROPOSAL_SEARCH: EdgeSearch = { profileCount: 24, stepMm: 0.3, stepCount: 5 };
 /** Dense and narrow, for sides that are already on the right edge. */
 export const FINAL_SEARCH: EdgeSearch = { profileCount: 80, stepMm: 0.12, stepCount: 4 };
 

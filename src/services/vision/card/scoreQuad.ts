@@ -12,9 +12,9 @@ import type { FrameSampler } from './frameSampler';
 /** Part of a larger object has three good sides and one missing. */
 const WEAKEST_SIDE_WEIGHT = 0.4;
 /** The clearest side shows what evidence this photo can give, so more is asked of a clean one. */
-const CLEAREST_SIDE_WEIGHT = 0.22;
+const CLEAREST_SIDE_WEIGHT = 0.2;
 /** Edges that run into the tip of a corner belong to a tile, a sheet or a printed stripe. */
-const SHARP_TIP_WEIGHT = 0.33;
+const SHARP_TIP_WEIGHT = 0.4;
 /** Per deviation of shape error. */
 const SHAPE_WEIGHT = 0.1;
 

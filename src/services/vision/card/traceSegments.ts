@@ -10,17 +10,17 @@ import { convertToAxisCoordinates, type Axis } from '../../../utils/vector';
 import { findEdgePixel, type EdgeMap } from './detectEdges';
 
 /** Shorter runs of aligned pixels are common in noise and texture. */
-const MIN_SEGMENT_LENGTH_PX = 8;
+const MIN_SEGMENT_LENGTH_PX = 6;
 /** Seeds lie on a grid that every segment of the minimum length crosses. */
-const SEED_SPACING_PX = 6;
+const SEED_SPACING_PX = 3;
 /** A seed needs aligned pixels this far away on both sides, which rejects most noise cheaply. */
 const SEED_RADIUS_PX = 2;
 /** An edge is interrupted for about this length where another edge meets it. */
 const MAX_GAP_PX = 4;
 /** Over fewer pixels, the seed's gradient gives a better direction than a fit. */
 const REFIT_INTERVAL_PX = 4;
-/** Colour step, in 8-bit levels, at which a pixel counts half: wood grain ranks below outlines. */
-const HALF_WEIGHT_CONTRAST = 25;
+/** Contrast at which a pixel counts half: wood grain ranks below outlines. */
+const HALF_WEIGHT_CONTRAST = 20;
 
 export type Segment = {
   line: Axis;
