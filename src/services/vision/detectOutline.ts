@@ -1,36 +1,91 @@
 import { getCardEdgeDistanceMm, type CardCalibration } from '../../utils/cardCalibration';
 import type { RgbaImage } from '../../utils/frame';
-import type { Point } from '../../utils/geometry';
-import { applyHomography } from '../../utils/homography';
-import type { Outline } from '../../utils/measureDiameter';
-import { sampleContrastBand, type BandSampler } from './outline/contrastBand';
-import { findEdgePoints } from './outline/edgePoints';
+import type { Line, Point } from '../../utils/geometry';
+import { applyHomography, type Homography } from '../../utils/homography';
+import { measureDiameter, type Outline } from '../../utils/measureDiameter';
+import { createBandSampler, type BandSampler } from './outline/contrastBand';
+import { findEdgePoints, type EdgePoint } from './outline/edgePoints';
 import { findCircle } from './outline/findCircle';
+import { findProtrusion } from './outline/findProtrusion';
+import { findRod } from './outline/findRod';
+import { findSymmetryAxis } from './outline/findSymmetryAxis';
 import { measureDisc } from './outline/measureDisc';
-import { CARD_MARGIN_MM, rectifyPatch } from './outline/patch';
+import { measureProtrusion } from './outline/measureProtrusion';
+import { measureRod } from './outline/measureRod';
+import { rectifyPatch, type Patch } from './outline/patch';
+import { refineContour } from './outline/refineContour';
+import { refineRim, type Rim } from './outline/refineRim';
 
-/** Returns the outline and diameter line, in frame pixels, of the target under `tap`. */
+/** The top of a tall target can appear this far past the card's edge. */
+const MAX_TAP_OVERHANG_MM = 12;
+
+type Scene = {
+  calibration: CardCalibration;
+  tapMm: Point;
+  patch: Patch;
+  edgePoints: EdgePoint[];
+  sampleBand: BandSampler;
+};
+
+function projectLine(cardToImage: Homography, [start, end]: Line): Line {
+  return [applyHomography(cardToImage, start), applyHomography(cardToImage, end)];
+}
+
+function detectRim({ tapMm, edgePoints, sampleBand }: Scene): Rim | null {
+  const circle = findCircle(edgePoints, tapMm);
+  return circle && refineRim(sampleBand, edgePoints, circle);
+}
+
+function detectProtrusion(scene: Scene): Outline | null {
+  const { calibration, tapMm, patch, edgePoints, sampleBand } = scene;
+  const protrusion = findProtrusion(patch, edgePoints, tapMm);
+  if (!protrusion) return null;
+  const contour = refineContour(sampleBand, protrusion.contour);
+  const axis = findSymmetryAxis(contour, protrusion.entryEdge, calibration.cameraPositionMm);
+  const isMeasurable = (lineMm: Line): boolean =>
+    measureDiameter(calibration, projectLine(calibration.cardToImage, lineMm), 'cylinder').ok;
+  return axis && measureProtrusion(contour, axis, tapMm, isMeasurable);
+}
+
+function detectRod({ tapMm, edgePoints, sampleBand }: Scene): Outline | null {
+  const rod = findRod(edgePoints, tapMm);
+  return rod && measureRod(sampleBand, rod);
+}
+
+/** Tries a disc (coin or printed circle), a protrusion (nipple) and a rod (battery). */
+function detectTarget(scene: Scene): Outline | null {
+  const rim = detectRim(scene);
+  const disc = rim && measureDisc(scene.patch, rim, scene.calibration.cameraPositionMm);
+  // An incomplete rim may be the round tip of a protrusion, which therefore takes precedence.
+  return rim?.isComplete ? disc : (detectProtrusion(scene) ?? disc ?? detectRod(scene));
+}
+
+/**
+ * Returns the outline and diameter line, in frame pixels, of the target under `tap`, or null when
+ * there is none. docs/outline-detection.md explains the stages.
+ */
 export function detectOutline(
   image: RgbaImage,
   calibration: CardCalibration,
   tap: Point,
 ): Outline | null {
-  const { cardToImage, imageToCard, cameraPositionMm } = calibration;
+  const { cardToImage, imageToCard } = calibration;
   const tapMm = applyHomography(imageToCard, tap);
-  if (!(getCardEdgeDistanceMm(tapMm) > -CARD_MARGIN_MM)) return null;
+  if (!(getCardEdgeDistanceMm(tapMm) > -MAX_TAP_OVERHANG_MM)) return null;
 
-  const sampleBand: BandSampler = (normals, halfWidthMm) =>
-    sampleContrastBand(image, cardToImage, normals, halfWidthMm);
-  const patch = rectifyPatch(image, cardToImage, tapMm);
-  const edgePoints = findEdgePoints(patch);
-  patch.colors.fill(0);
-  const circle = findCircle(edgePoints, tapMm);
-  const outline = circle && measureDisc(sampleBand, circle, cameraPositionMm);
-  if (!outline) return null;
-  const project = (point: Point): Point => applyHomography(cardToImage, point);
-  return {
-    points: outline.points.map(project),
-    line: [project(outline.line[0]), project(outline.line[1])],
-    shape: outline.shape,
-  };
+  const patch = rectifyPatch(image, cardToImage);
+  try {
+    const edgePoints = findEdgePoints(patch);
+    const sampleBand = createBandSampler(image, cardToImage);
+    const outlineMm = detectTarget({ calibration, tapMm, patch, edgePoints, sampleBand });
+    return (
+      outlineMm && {
+        points: outlineMm.points.map((point) => applyHomography(cardToImage, point)),
+        line: projectLine(cardToImage, outlineMm.line),
+        shape: outlineMm.shape,
+      }
+    );
+  } finally {
+    patch.fill(0);
+  }
 }

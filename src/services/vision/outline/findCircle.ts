@@ -2,6 +2,7 @@ import { getCardEdgeDistanceMm } from '../../../utils/cardCalibration';
 import { fitCircle, type Circle } from '../../../utils/circle';
 import { getDistance, type Point } from '../../../utils/geometry';
 import { MAX_PHOTO_DIAMETER_MM, MIN_PHOTO_DIAMETER_MM } from '../../../utils/measureDiameter';
+import { getCircleSupport, selectCircleInliers } from './circleSupport';
 import type { EdgePoint } from './edgePoints';
 import { findMaximumIndex } from './peaks';
 
@@ -15,10 +16,13 @@ const TAP_TOLERANCE_MM = 0.5;
 const CANDIDATE_COUNT = 5;
 /** Inlier distances of the successive refits. */
 const FIT_TOLERANCES_MM = [0.9, 0.5, 0.3];
-/** An inlier's normal is within about 20 degrees of the radius. */
-const MIN_NORMAL_COSINE = 0.94;
 /** The weighted fraction of the circumference that must lie on edges. */
-const MIN_CIRCLE_SUPPORT = 0.4;
+const MIN_CIRCLE_SUPPORT = 0.3;
+
+/** A larger circle with this share of the best support wins: it is a ring's or a coin's outer edge. */
+const MIN_OUTER_SUPPORT_SHARE = 0.75;
+/** A coin's top face can appear this far past the card's edge. */
+const MAX_DISC_OVERHANG_MM = 1;
 
 const GRID_SIZE = 2 * Math.ceil((MAX_RADIUS_MM + TAP_TOLERANCE_MM) / CELL_SIZE_MM) + 1;
 const LAYER_SIZE = GRID_SIZE * GRID_SIZE;
@@ -62,32 +66,14 @@ function getLayerPeak(votes: Float32Array, layer: number, tapMm: Point): Candida
   };
 }
 
-function selectInliers(
-  edgePoints: readonly EdgePoint[],
-  { center, radius }: Circle,
-  toleranceMm: number,
-): EdgePoint[] {
-  const minSquare = (radius - toleranceMm) ** 2;
-  const maxSquare = (radius + toleranceMm) ** 2;
-  return edgePoints.filter((point) => {
-    const x = point.x - center.x;
-    const y = point.y - center.y;
-    const square = x * x + y * y;
-    if (square < minSquare || square > maxSquare) return false;
-    return Math.abs(x * point.normalX + y * point.normalY) >= MIN_NORMAL_COSINE * Math.sqrt(square);
-  });
-}
-
 function refitCandidate(edgePoints: readonly EdgePoint[], initial: Circle): Candidate {
-  const nearbyPoints = selectInliers(edgePoints, initial, 2 * CELL_SIZE_MM);
-  let circle = initial;
-  let inliers = nearbyPoints;
-  for (const toleranceMm of FIT_TOLERANCES_MM) {
-    inliers = selectInliers(nearbyPoints, circle, toleranceMm);
-    circle = fitCircle(inliers) ?? circle;
-  }
-  const lengthMm = inliers.reduce((sum, { weightMm }) => sum + weightMm, 0);
-  return { ...circle, support: lengthMm / (2 * Math.PI * circle.radius) };
+  const nearbyPoints = selectCircleInliers(edgePoints, initial, 2 * CELL_SIZE_MM);
+  const { center, radius } = FIT_TOLERANCES_MM.reduce(
+    (circle, toleranceMm) =>
+      fitCircle(selectCircleInliers(nearbyPoints, circle, toleranceMm)) ?? circle,
+    initial,
+  );
+  return { center, radius, support: getCircleSupport(nearbyPoints, { center, radius }) };
 }
 
 /** Returns the largest well-supported circle that contains `tapMm` and lies on the card. */
@@ -103,12 +89,12 @@ export function findCircle(edgePoints: readonly EdgePoint[], tapMm: Point): Circ
       ({ center, radius, support }) =>
         support >= MIN_CIRCLE_SUPPORT &&
         getDistance(center, tapMm) <= radius + TAP_TOLERANCE_MM &&
-        getCardEdgeDistanceMm(center) >= radius - 1,
+        getCardEdgeDistanceMm(center) >= radius - MAX_DISC_OVERHANG_MM,
     );
-  const best = Math.max(...candidates.map(({ support }) => support));
+  const minSupport =
+    MIN_OUTER_SUPPORT_SHARE * Math.max(...candidates.map(({ support }) => support));
   return (
-    candidates
-      .filter(({ support }) => support >= 0.75 * best)
-      .sort((a, b) => b.radius - a.radius)[0] ?? null
+    candidates.sort((a, b) => b.radius - a.radius).find(({ support }) => support >= minSupport) ??
+    null
   );
 }

@@ -1,77 +1,44 @@
 import type { Vector3 } from '../../../utils/cameraPose';
-import { fitCircle, type Circle } from '../../../utils/circle';
-import type { Point } from '../../../utils/geometry';
+import { createCircleGrid, createCircleNormals, type Circle } from '../../../utils/circle';
 import type { Outline } from '../../../utils/measureDiameter';
-import {
-  createDirection,
-  getDirection,
-  getPerpendicular,
-  translatePoint,
-  type Axis,
-} from '../../../utils/vector';
-import { locateBandPoint, type BandSampler, type ContrastBand } from './contrastBand';
-import { findMaximumIndex } from './peaks';
+import { getPercentile } from '../../../utils/statistics';
+import { getDirection, getPerpendicular, translatePoint } from '../../../utils/vector';
+import { getCellOffset, type Patch } from './patch';
 
-const RAY_COUNT = 64;
-const DISC_BAND_MM = 1.8;
-const OUTER_FRACTION = 0.75;
-const MIN_ROUNDNESS = 0.7;
-const ROUND_TOLERANCE_MM = 0.15;
+const DISC_POINT_COUNT = 64;
+/** Smaller discs are print: common coins are at least 16 mm across. */
+const MIN_COIN_RADIUS_MM = 7.5;
+/** Keeps the stroke of a printed ring out of the test for relief. */
+const FACE_MARGIN_MM = 2.6;
+/** About half the stroke width of a coin's lettering. */
+const RELIEF_SCALE_MM = 0.6;
+const MIN_RELIEF = 2.4;
+/** Common coins are within 0.5 mm of this, which leaves at most 0.1 mm of error in the diameter. */
+const COIN_THICKNESS_MM = 1.85;
 
-function createNormals({ center, radius }: Circle): Axis[] {
-  return Array.from({ length: RAY_COUNT }, (_, index) => {
-    const direction = createDirection((2 * Math.PI * index) / RAY_COUNT);
-    return { origin: translatePoint(center, direction, radius), direction };
-  });
-}
-
-export function findRimPoints(band: ContrastBand): Point[] {
-  const { normals, columnCount, contrasts } = band;
-  const scores = contrasts.map(Math.sqrt);
-  const sums = new Float32Array(columnCount);
-  scores.forEach((score, index) => (sums[index % columnCount] += score));
-  const threshold = OUTER_FRACTION * sums[findMaximumIndex(sums)];
-  let column = columnCount - 4;
-  while (column > 3 && !(sums[column] >= threshold && sums[column] >= sums[column - 1])) column--;
-  return normals.map((_, row) => {
-    const start = row * columnCount;
-    return locateBandPoint(
-      band,
-      row,
-      findMaximumIndex(contrasts, start + column - 3, start + column + 4) - start,
-    );
-  });
-}
-
-export function fitRim(points: Point[], initial: Circle): Circle & { roundness: number } {
-  let circle = fitCircle(points) ?? initial;
-  let inliers = points;
-  for (const tolerance of [0.25, ROUND_TOLERANCE_MM, ROUND_TOLERANCE_MM]) {
-    inliers = points.filter(
-      (p) =>
-        Math.abs(Math.hypot(p.x - circle.center.x, p.y - circle.center.y) - circle.radius) <
-        tolerance,
-    );
-    circle = fitCircle(inliers) ?? circle;
-  }
-  return { ...circle, roundness: inliers.length / points.length };
-}
-
-export function measureDisc(
-  sampleBand: BandSampler,
-  approximate: Circle,
-  cameraMm: Vector3,
-): Outline | null {
-  const circle = fitRim(
-    findRimPoints(sampleBand(createNormals(approximate), DISC_BAND_MM)),
-    approximate,
+export function getRelief(patch: Patch, { center, radius }: Circle) {
+  const getLuma = (x: number, y: number): number => Math.exp(patch[getCellOffset(x, y)]);
+  const r = RELIEF_SCALE_MM;
+  const responses = createCircleGrid({ center, radius: radius - FACE_MARGIN_MM - r }, 16).map(
+    ({ x, y }) =>
+      Math.hypot(getLuma(x + r, y) - getLuma(x - r, y), getLuma(x, y + r) - getLuma(x, y - r)),
   );
-  if (circle.roundness < MIN_ROUNDNESS) return null;
-  const { center, radius } = circle;
+  return getPercentile(responses, 0.9) / (getPercentile(responses, 0.25) + 1);
+}
+
+/** Returns the outline in card coordinates. */
+export function measureDisc(patch: Patch, rim: Circle, cameraMm: Vector3): Outline {
+  const { center } = rim;
+  const heightMm =
+    rim.radius >= MIN_COIN_RADIUS_MM && getRelief(patch, rim) > MIN_RELIEF ? COIN_THICKNESS_MM : 0;
+  const radiusMm = rim.radius * (1 - heightMm / cameraMm.z);
   const direction = getPerpendicular(getDirection(center, cameraMm));
   return {
-    points: createNormals(circle).map(({ origin }) => origin),
-    line: [translatePoint(center, direction, -radius), translatePoint(center, direction, radius)],
+    points: createCircleNormals(rim, DISC_POINT_COUNT).map(({ origin }) => origin),
+    line: [
+      translatePoint(center, direction, -radiusMm),
+      translatePoint(center, direction, radiusMm),
+    ],
     shape: 'flat',
   };
 }

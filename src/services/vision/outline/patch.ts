@@ -1,59 +1,63 @@
 import { CARD_SIZE_MM } from '../../../utils/cardCalibration';
 import type { RgbaImage } from '../../../utils/frame';
-import type { Point, Size } from '../../../utils/geometry';
-import type { Homography } from '../../../utils/homography';
-import { writeOpponentColor } from './color';
+import { createRectangle, getSignedArea, type Point } from '../../../utils/geometry';
+import { applyHomography, type Homography } from '../../../utils/homography';
 
-/** Fine enough to separate the two edges of a thin ring; the final edges come from the frame. */
+/** Separates a target's edge from that of a narrow shadow. Final edges come from the frame. */
 export const PATCH_STEP_MM = 0.3;
-/** Reaches the far side of the widest target from a tap on its near side. */
-const PATCH_RADIUS_MM = 40;
-/** A raised target can appear this far past the card's edge. */
-export const CARD_MARGIN_MM = 8;
+/** Covers the flanks of a raised target that appear past the card's edge. */
+const PATCH_MARGIN_MM = 6;
+/** Added to brightness before a ratio is taken, so that noise in dark areas is not amplified. */
+const BLACK_OFFSET_LEVELS = 16;
+/** A shadow changes brightness far more than chromaticity, so chromaticity has more weight. */
+const RED_GREEN_WEIGHT = 1.5;
+/** Lower than the red-green weight, because mixed lighting tints shadows along this axis. */
+const YELLOW_BLUE_WEIGHT = 1.2;
 
-/** The surroundings of the tap on a square grid in card coordinates. */
-export type Patch = Size & {
-  /** Card coordinates of the centre of the first cell. */
-  originMm: Point;
-  /** Row-major opponent colours, three values per cell. */
-  colors: Float32Array;
+export const PATCH_WIDTH = Math.ceil((CARD_SIZE_MM.width + 2 * PATCH_MARGIN_MM) / PATCH_STEP_MM);
+export const PATCH_HEIGHT = Math.ceil((CARD_SIZE_MM.height + 2 * PATCH_MARGIN_MM) / PATCH_STEP_MM);
+/** The first cell's centre. The grid is centred on the card, so either handedness gives the same cells. */
+export const PATCH_ORIGIN_MM: Point = {
+  x: (CARD_SIZE_MM.width - (PATCH_WIDTH - 1) * PATCH_STEP_MM) / 2,
+  y: (CARD_SIZE_MM.height - (PATCH_HEIGHT - 1) * PATCH_STEP_MM) / 2,
 };
 
-function getGridRange(tapMm: number, cardSideMm: number): { startMm: number; count: number } {
-  // The grid is anchored at the card's centre, so that it is the same for every tap and handedness.
-  const centerMm = cardSideMm / 2;
-  const limitMm = centerMm + CARD_MARGIN_MM;
-  const first = Math.ceil(Math.max(tapMm - centerMm - PATCH_RADIUS_MM, -limitMm) / PATCH_STEP_MM);
-  const last = Math.floor(Math.min(tapMm - centerMm + PATCH_RADIUS_MM, limitMm) / PATCH_STEP_MM);
-  return { startMm: centerMm + first * PATCH_STEP_MM, count: last - first + 1 };
+/**
+ * The card and its margin on a row-major grid in card coordinates, with three values per cell: log
+ * luma, and red-green and yellow-blue chromaticity. Distance in this colour space ("contrast") does
+ * not depend on exposure; 0.1 is about a 10% change in brightness.
+ */
+export type Patch = Float32Array;
+
+function getPixelsPerMm(cardToImage: Homography): number {
+  const cornersMm = createRectangle(CARD_SIZE_MM);
+  const corners = cornersMm.map((corner) => applyHomography(cardToImage, corner));
+  return Math.sqrt(Math.abs(getSignedArea(corners) / getSignedArea(cornersMm)));
 }
 
 /** Each cell is the mean of four frame pixels, so the cost does not depend on the frame's size. */
-export function rectifyPatch(image: RgbaImage, cardToImage: Homography, tapMm: Point): Patch {
-  const { startMm: leftMm, count: width } = getGridRange(tapMm.x, CARD_SIZE_MM.width);
-  const { startMm: topMm, count: height } = getGridRange(tapMm.y, CARD_SIZE_MM.height);
-  const colors = new Float32Array(width * height * 3);
+export function rectifyPatch({ data, width, height }: RgbaImage, cardToImage: Homography): Patch {
+  const patch = new Float32Array(PATCH_WIDTH * PATCH_HEIGHT * 3);
   const [a, b, c, d, e, f, g, h, i] = cardToImage;
-  const { data } = image;
-  const rowStride = image.width * 4;
-  const tapWeight = g * tapMm.x + h * tapMm.y + i;
-  const determinant = a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
-  const spreadPx = Math.max(
-    0.5,
-    (Math.sqrt(Math.abs(determinant / tapWeight ** 3)) * PATCH_STEP_MM) / SPREAD,
-  );
-  const maxX = image.width - spreadPx - 0.5;
-  const maxY = image.height - spreadPx - 0.5;
+  // Two-point Gauss quadrature samples a cell at 1 / sqrt(12) of its side from the centre.
+  const spreadPx = Math.max(0.5, (getPixelsPerMm(cardToImage) * PATCH_STEP_MM) / Math.sqrt(12));
+  const maxX = width - spreadPx - 0.5;
+  const maxY = height - spreadPx - 0.5;
+  const rowStride = width * 4;
+  const { log } = Math;
 
-  for (let row = 0, offset = 0; row < height; row++) {
-    const yMm = topMm + row * PATCH_STEP_MM;
-    for (let column = 0; column < width; column++, offset += 3) {
-      const xMm = leftMm + column * PATCH_STEP_MM;
+  for (let row = 0, offset = 0; row < PATCH_HEIGHT; row++) {
+    const yMm = PATCH_ORIGIN_MM.y + row * PATCH_STEP_MM;
+    for (let column = 0; column < PATCH_WIDTH; column++, offset += 3) {
+      const xMm = PATCH_ORIGIN_MM.x + column * PATCH_STEP_MM;
       const weight = g * xMm + h * yMm + i;
       let x = (a * xMm + b * yMm + c) / weight;
       let y = (d * xMm + e * yMm + f) / weight;
-      x = x > spreadPx ? (x < maxX ? x : maxX) : spreadPx;
-      y = y > spreadPx ? (y < maxY ? y : maxY) : spreadPx;
+      if (!(x > spreadPx)) x = spreadPx;
+      if (!(y > spreadPx)) y = spreadPx;
+      if (x > maxX) x = maxX;
+      if (y > maxY) y = maxY;
+
       const left = (x - spreadPx) << 2;
       const right = (x + spreadPx) << 2;
       const top = ((y - spreadPx) | 0) * rowStride;
@@ -62,28 +66,24 @@ export function rectifyPatch(image: RgbaImage, cardToImage: Homography, tapMm: P
       const p1 = top + right;
       const p2 = bottom + left;
       const p3 = bottom + right;
-      writeOpponentColor(
-        (data[p0] + data[p1] + data[p2] + data[p3]) / 4,
-        (data[p0 + 1] + data[p1 + 1] + data[p2 + 1] + data[p3 + 1]) / 4,
-        (data[p0 + 2] + data[p1 + 2] + data[p2 + 2] + data[p3 + 2]) / 4,
-        colors,
-        offset,
-      );
+      const red = (data[p0] + data[p1] + data[p2] + data[p3]) / 4;
+      const green = (data[p0 + 1] + data[p1 + 1] + data[p2 + 1] + data[p3 + 1]) / 4;
+      const blue = (data[p0 + 2] + data[p1 + 2] + data[p2 + 2] + data[p3 + 2]) / 4;
+
+      const intensity = (red + green + blue) / 3 + BLACK_OFFSET_LEVELS;
+      patch[offset] = log(0.299 * red + 0.587 * green + 0.114 * blue + BLACK_OFFSET_LEVELS);
+      patch[offset + 1] = (RED_GREEN_WEIGHT * (red - green)) / intensity;
+      patch[offset + 2] = (YELLOW_BLUE_WEIGHT * ((red + green) / 2 - blue)) / intensity;
     }
   }
-  return { width, height, originMm: { x: leftMm, y: topMm }, colors };
+  return patch;
 }
-const SPREAD = 3.5;
 
-/** Returns the offset in `colors` of the cell nearest to the card coordinates (`xMm`, `yMm`). */
-export function getColorOffset(
-  { width, height, originMm }: Patch,
-  xMm: number,
-  yMm: number,
-): number {
-  const column = ((xMm - originMm.x) / PATCH_STEP_MM + 0.5) | 0;
-  const row = ((yMm - originMm.y) / PATCH_STEP_MM + 0.5) | 0;
-  const clampedColumn = column > 0 ? (column < width ? column : width - 1) : 0;
-  const clampedRow = row > 0 ? (row < height ? row : height - 1) : 0;
-  return (clampedRow * width + clampedColumn) * 3;
+/** Returns the offset in a patch of the cell nearest to the card coordinates (`xMm`, `yMm`). */
+export function getCellOffset(xMm: number, yMm: number): number {
+  const column = ((xMm - PATCH_ORIGIN_MM.x) / PATCH_STEP_MM + 0.5) | 0;
+  const row = ((yMm - PATCH_ORIGIN_MM.y) / PATCH_STEP_MM + 0.5) | 0;
+  const clampedColumn = column > 0 ? (column < PATCH_WIDTH ? column : PATCH_WIDTH - 1) : 0;
+  const clampedRow = row > 0 ? (row < PATCH_HEIGHT ? row : PATCH_HEIGHT - 1) : 0;
+  return (clampedRow * PATCH_WIDTH + clampedColumn) * 3;
 }

@@ -20,3 +20,16 @@ export function findMaximumIndex(
   }
   return bestIndex;
 }
+
+/** Returns the indices of the local maxima of the cyclic sequence `values`, highest first. */
+export function findPeakIndices(values: readonly number[]): number[] {
+  const count = values.length;
+  return values
+    .map((_, index) => index)
+    .filter(
+      (index) =>
+        values[index] > values[(index + 1) % count] &&
+        values[index] >= values[(index + count - 1) % count],
+    )
+    .sort((a, b) => values[b] - values[a]);
+}

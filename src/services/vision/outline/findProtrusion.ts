@@ -1,0 +1,97 @@
+import { CARD_SIZE_MM, getCardEdgeDistanceMm } from '../../../utils/cardCalibration';
+import { createCircleGrid } from '../../../utils/circle';
+import { clampValue, getDistance, type Point } from '../../../utils/geometry';
+import {
+  convertFromAxisCoordinates,
+  convertToAxisCoordinates,
+  getMeanPoint,
+  translatePoint,
+  type Axis,
+} from '../../../utils/vector';
+import type { EdgePoint } from './edgePoints';
+import { findEntryEdge, isAttached } from './entryEdge';
+import type { Patch } from './patch';
+import { accumulateSegmentSupports } from './segmentEvidence';
+
+import { learnTargetColor } from './targetColor';
+import { traceContour, type Contour } from './traceContour';
+
+/** Small enough that most of the sample is on the target when the tap is near its edge. */
+const TAP_SAMPLE_RADIUS_MM = 1.5;
+/** Fits inside the narrowest nipple. */
+const POLE_SAMPLE_RADIUS_MM = 4;
+/** Two mean-shift steps with this window move a tap on the edge clear of the grid's inner ring. */
+const SHIFT_RADIUS_MM = 6;
+/** The breast overhangs the card by about this much. */
+const MIN_START_INSET_MM = 1;
+/** The contour is traced again from its own centre, so that it does not depend on the tap. */
+const MAX_PASS_COUNT = 3;
+const CONVERGED_SHIFT_MM = 0.7;
+/** Segments with less support are interpolated rather than seen. */
+const MIN_VISIBLE_SUPPORT = 0.3;
+/** A pole at least this many widths behind the tip faces the flanks of a short, wide target. */
+const MIN_POLE_DEPTH = 0.35;
+/** A target that enters the card over `entryEdge`. */
+export type Protrusion = { contour: Contour; entryEdge: Axis };
+
+/** Mean shift over the parts of the card that have the tapped colour. */
+function findStartPoint(patch: Patch, tapMm: Point): Point {
+  const getMismatch = learnTargetColor(patch, { center: tapMm, radius: TAP_SAMPLE_RADIUS_MM });
+  const shiftPoint = (center: Point): Point => {
+    const matches = createCircleGrid({ center, radius: SHIFT_RADIUS_MM }, SHIFT_RADIUS_MM).filter(
+      (point) =>
+        getCardEdgeDistanceMm(point) >= MIN_START_INSET_MM && getMismatch(point.x, point.y) < 0.5,
+    );
+    return getMeanPoint([center, ...matches]);
+  };
+  return shiftPoint(
+    shiftPoint({
+      x: clampValue(tapMm.x, 0, CARD_SIZE_MM.width),
+      y: clampValue(tapMm.y, 0, CARD_SIZE_MM.height),
+    }),
+  );
+}
+
+/** Returns the centre of the visible part of the contour, or null when none of it is visible. */
+function findCenter({ contour, entryEdge }: Protrusion): Point | null {
+  const visiblePoints = contour.points
+    .filter(
+      (_, index) =>
+        Math.min(contour.supports[index - 1] ?? 1, contour.supports[index] ?? 1) >
+        MIN_VISIBLE_SUPPORT,
+    )
+    .map((point) => convertToAxisCoordinates(entryEdge, point));
+  if (visiblePoints.length === 0) return null;
+  const depths = visiblePoints.map(({ x }) => x);
+  const offsets = visiblePoints.map(({ y }) => y);
+  const lengthMm = Math.max(...depths) - Math.min(...depths);
+  const widthMm = Math.max(...offsets) - Math.min(...offsets);
+  return convertFromAxisCoordinates(entryEdge, {
+    x: Math.max(...depths) - Math.max(lengthMm * LEN_F, MIN_POLE_DEPTH * widthMm),
+    y: Math.max(...offsets) - widthMm / 2,
+  });
+}
+const LEN_F = 0.5;
+
+/** Traces the rounded target near `tapMm`. Null unless it enters the card over an edge. */
+export function findProtrusion(
+  patch: Patch,
+  edgePoints: readonly EdgePoint[],
+  tapMm: Point,
+): Protrusion | null {
+  function traceFromCenter(center: Point, passCount: number): Protrusion | null {
+    const getMismatch = learnTargetColor(patch, { center, radius: POLE_SAMPLE_RADIUS_MM });
+    const entryEdge = findEntryEdge(getMismatch, center);
+    const pole = { origin: center, direction: entryEdge.direction };
+    const contour = traceContour(accumulateSegmentSupports(edgePoints, getMismatch, pole), pole);
+    const protrusion = { contour, entryEdge };
+
+    const nextCenter = findCenter(protrusion);
+    if (!nextCenter) return null;
+    const isFinal =
+      passCount === MAX_PASS_COUNT || getDistance(center, nextCenter) < CONVERGED_SHIFT_MM;
+    if (!isFinal) return traceFromCenter(nextCenter, passCount + 1);
+    return isAttached(contour, entryEdge, edgePoints, getMismatch) ? protrusion : null;
+  }
+  return traceFromCenter(findStartPoint(patch, tapMm), 1);
+}

@@ -1,0 +1,101 @@
+import type { Point } from '../../../utils/geometry';
+import type { Axis } from '../../../utils/vector';
+import { findMaximumIndex } from './peaks';
+import {
+  getGridPoint,
+  MAX_SLOPE,
+  RING_COUNT,
+  SECTOR_COUNT,
+  SECTOR_RADIANS,
+  SLOPE_ANGLES,
+  SLOPE_COUNT,
+  STATE_COUNT,
+} from './polarGrid';
+import { writeEnclosedSupports } from './segmentEvidence';
+
+/** Per unit of enclosed edge support: the silhouette is the first edge, its shadow the second. */
+const ENCLOSED_EDGE_COST = 0.3;
+/** Offsets the advantage of small contours, whose short segments match skin texture by chance. */
+const GAIN_PER_RING = 0.003;
+/** Per squared radian of turn. Bridges a stretch with no edge by a smooth arc. */
+const BEND_COST = 1;
+/** Per radian of concave turn. Keeps the contour from following the areola or print outwards. */
+const CONCAVE_COST = 3;
+/** The limits of the turn between segments; the concave one only absorbs quantisation. */
+const MAX_CONVEX_TURN_RADIANS = 0.75;
+const MAX_CONCAVE_TURN_RADIANS = 0.1;
+
+/** An open polyline from one side of the base, round the tip, to the other, in card coordinates. */
+export type Contour = {
+  points: Point[];
+  /** The edge support of the segment that starts at each point. */
+  supports: number[];
+};
+
+/** Per slope index, the slope indices that may precede it and the cost of each turn. */
+const TRANSITIONS = SLOPE_ANGLES.map((angle) =>
+  SLOPE_ANGLES.flatMap((previousAngle, slopeIndex) => {
+    const turn = SECTOR_RADIANS + previousAngle - angle;
+    if (turn < -MAX_CONCAVE_TURN_RADIANS || turn > MAX_CONVEX_TURN_RADIANS) return [];
+    return { slopeIndex, cost: BEND_COST * turn * turn + CONCAVE_COST * Math.max(0, -turn) };
+  }),
+);
+
+/** Viterbi pass. Returns the final scores, and per segment the slope index of its predecessor. */
+function scorePaths(supports: Float32Array): { scores: Float32Array; predecessors: Uint8Array } {
+  const predecessors = new Uint8Array(supports.length);
+  const enclosedSupports = new Float32Array(RING_COUNT);
+  const previousScores = new Float32Array(STATE_COUNT);
+  const scores = new Float32Array(STATE_COUNT);
+  const unreachable = -Infinity;
+  for (let sector = 0; sector < SECTOR_COUNT; sector++) {
+    previousScores.set(scores);
+    scores.fill(unreachable);
+    writeEnclosedSupports(supports, sector, enclosedSupports);
+    for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope++) {
+      const transitions = TRANSITIONS[slope + MAX_SLOPE];
+      const transitionCount = transitions.length;
+      const endRing = RING_COUNT + Math.min(0, slope);
+      for (let ring = Math.max(0, slope); ring < endRing; ring++) {
+        const previousStart = (ring - slope) * SLOPE_COUNT;
+        let bestScore = unreachable;
+        let bestSlopeIndex = 0;
+        for (let index = 0; index < transitionCount; index++) {
+          const { slopeIndex, cost } = transitions[index];
+          const score = previousScores[previousStart + slopeIndex] - cost;
+          if (score > bestScore) {
+            bestScore = score;
+            bestSlopeIndex = slopeIndex;
+          }
+        }
+        const state = ring * SLOPE_COUNT + slope + MAX_SLOPE;
+        const segment = sector * STATE_COUNT + state;
+        const middleRing = ring - slope / 2;
+        scores[state] =
+          bestScore +
+          supports[segment] +
+          GAIN_PER_RING * middleRing -
+          ENCLOSED_EDGE_COST * enclosedSupports[(middleRing + 0.5) | 0];
+        predecessors[segment] = bestSlopeIndex;
+      }
+    }
+  }
+  return { scores, predecessors };
+}
+
+/** Returns the best-supported, nearly convex contour around `pole`. */
+export function traceContour(segmentSupports: Float32Array, pole: Axis): Contour {
+  const { scores, predecessors } = scorePaths(segmentSupports);
+  const finalState = findMaximumIndex(scores);
+  let ring = Math.floor(finalState / SLOPE_COUNT);
+  let slopeIndex = finalState % SLOPE_COUNT;
+  const contour: Contour = { points: [getGridPoint(pole, SECTOR_COUNT, ring)], supports: [] };
+  for (let sector = SECTOR_COUNT - 1; sector >= 0; sector--) {
+    const segment = sector * STATE_COUNT + ring * SLOPE_COUNT + slopeIndex;
+    ring -= slopeIndex - MAX_SLOPE;
+    slopeIndex = predecessors[segment];
+    contour.points.unshift(getGridPoint(pole, sector, ring));
+    contour.supports.unshift(segmentSupports[segment]);
+  }
+  return contour;
+}
