@@ -1,6 +1,7 @@
 import type { RgbaImage } from '../../utils/frame';
 import type { Quad } from '../../utils/geometry';
 import { createFrameSampler, type FrameSampler } from './card/frameSampler';
+import { includeBorder } from './card/includeBorder';
 import { proposeQuads } from './card/proposeQuads';
 import { halveImage, reduceImage, type ReducedImage } from './card/reduceImage';
 import { FINAL_SEARCH, PROPOSAL_SEARCH, refineQuad } from './card/refineQuad';
@@ -11,9 +12,9 @@ import { selectBest } from './card/selectBest';
 /** In a smaller frame a card's rounded corner is under two pixels wide. */
 const MIN_FRAME_SIDE_PX = 32;
 /** Tiles, phones and coasters score less; a card with one hidden corner scores more. */
-const MIN_SCORE = 0.45;
+const MIN_SCORE = 0.47;
 /** Takes four clear corners and the right shape, so a finer search cannot improve on it. */
-const CONCLUSIVE_SCORE = 0.8;
+const CONCLUSIVE_SCORE = 0.72;
 /** Candidates per scale whose sides are searched for again. */
 const RELOCATED_CANDIDATE_COUNT = 3;
 /** Relocation rarely lifts a candidate that is further behind the best. */
@@ -35,7 +36,7 @@ export function detectCard(image: RgbaImage): Quad | null {
       candidates.push(...findCandidates(sampler, fineImage));
     }
     const best = selectBest(candidates, 1).find(({ score }) => score >= MIN_SCORE);
-    return best ? refineQuad(sampler, best.corners, FINAL_SEARCH) : null;
+    return best ? refineQuad(sampler, includeBorder(sampler, best), FINAL_SEARCH) : null;
   } finally {
     [sampler.colors, fineImage.pixels, coarseImage.pixels].forEach((buffer) => buffer.fill(0));
   }

@@ -1,7 +1,11 @@
 import { CARD_SIZE_MM } from '../../../utils/cardCalibration';
 import { getFocalLengthPx, type FrameGeometry } from '../../../utils/frame';
 import { getSignedArea, isConvex, mapQuad, type Quad } from '../../../utils/geometry';
-import { createRectangleHomography, type Homography } from '../../../utils/homography';
+import {
+  applyHomography,
+  createRectangleHomography,
+  type Homography,
+} from '../../../utils/homography';
 
 /** Well under the area that can be calibrated, so that the user can be told to move closer. */
 export const MIN_AREA_FRACTION = 0.03;
@@ -9,8 +13,10 @@ export const MIN_AREA_FRACTION = 0.03;
 const ANISOTROPY_DEVIATION = 0.015;
 /** Typical error in the logarithm of the focal length, from another lens, zoom or cropping. */
 const LOG_FOCAL_DEVIATION = 0.2;
-/** Tries 0.74 to 2.5 times the focal length, in steps that a tilted card cannot tell apart. */
-const LOG_FOCAL_SCALES = Array.from({ length: 25 }, (_, index) => 0.05 * index - 0.3);
+/** 0.74 to 2.5 times the focal length, likeliest first, in steps that barely change the shape. */
+const LOG_FOCAL_SCALES = Array.from({ length: 25 }, (_, index) => 0.05 * index - 0.3).sort(
+  (a, b) => Math.abs(a) - Math.abs(b),
+);
 const SQUARED_FOCAL_SCALES = LOG_FOCAL_SCALES.map((logScale) => Math.exp(2 * logScale));
 /** In deviations. No evidence from edges or corners outweighs a larger error. */
 const MAX_SHAPE_ERROR = 10;
@@ -27,6 +33,21 @@ export function getCardSide(corners: CardQuad, index: number, winding: 1 | -1 = 
   const size = isLong ? CARD_SIZE_MM : { width: CARD_SIZE_MM.height, height: CARD_SIZE_MM.width };
   const reordered = mapQuad(corners, (_, step) => corners[(index + 4 + winding * step) % 4]);
   return { lengthMm: size.width, toImage: createRectangleHomography(size, reordered) };
+}
+
+/** Moves the ends of the side that starts at corner `index` inwards along the adjacent sides. */
+export function shiftSide(
+  corners: CardQuad,
+  index: number,
+  startShiftMm: number,
+  endShiftMm: number,
+): CardQuad {
+  const { lengthMm, toImage } = getCardSide(corners, index);
+  const ends = [
+    applyHomography(toImage, { x: 0, y: startShiftMm }),
+    applyHomography(toImage, { x: lengthMm, y: endShiftMm }),
+  ];
+  return mapQuad(corners, (corner, cornerIndex) => ends[(cornerIndex - index + 4) % 4] ?? corner);
 }
 
 /**
@@ -50,13 +71,14 @@ export function getShapeError(corners: CardQuad, frame: FrameGeometry): number {
 
   let minSquaredError = Infinity;
   for (let index = 0; index < LOG_FOCAL_SCALES.length; index++) {
+    const focalError = LOG_FOCAL_SCALES[index] / LOG_FOCAL_DEVIATION;
+    if (focalError * focalError >= minSquaredError) break;
     const squaredScale = SQUARED_FOCAL_SCALES[index];
     const uu = ux * ux + uy * uy + uz * uz * squaredScale;
     const uv = ux * vx + uy * vy + uz * vz * squaredScale;
     const vv = vx * vx + vy * vy + vz * vz * squaredScale;
     const ratioError = (uu - vv) / (uu + vv) / ANISOTROPY_DEVIATION;
     const skewError = (2 * uv) / (uu + vv) / ANISOTROPY_DEVIATION;
-    const focalError = LOG_FOCAL_SCALES[index] / LOG_FOCAL_DEVIATION;
     const squaredError = ratioError * ratioError + skewError * skewError + focalError * focalError;
     if (squaredError < minSquaredError) minSquaredError = squaredError;
   }

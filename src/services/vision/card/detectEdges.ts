@@ -3,8 +3,8 @@ import { interpolatePeak } from '../outline/peaks';
 import { BRIGHTNESS_DISCOUNT } from './frameSampler';
 import { CHANNEL_BITS, type ReducedImage } from './reduceImage';
 
-/** A grey step of about two levels. It is low because straightness rejects noise later. */
-const MIN_EDGE_CONTRAST = 1.5;
+/** A grey step of three levels. It is low because straightness rejects noise later. */
+const MIN_EDGE_CONTRAST = 2;
 /** Response of the Sobel kernel to a step of one level. */
 const SOBEL_GAIN = 4;
 /** Cosine of 20 degrees, the direction error of a faint edge pixel. */

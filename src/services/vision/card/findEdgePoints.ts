@@ -8,8 +8,6 @@ import { getSquaredContrast, type FrameSampler } from './frameSampler';
 
 /** Closer to a corner, the rounding is too steep to locate the side. */
 const END_MARGIN_MM = 1.5;
-/** From 0 (even spacing) to 1: profiles are denser at the ends, which the breast leaves visible. */
-const END_DENSITY = 0.7;
 /** Gradient peaks below this fraction of a profile's strongest are noise or sharpening halos. */
 const MIN_PEAK_FRACTION = 0.15;
 /** Contrast at which a peak counts half: about the noise of a dim photo. */
@@ -27,10 +25,11 @@ export function findEdgePoints(
   side: CardSide,
   { profileCount, stepMm, stepCount }: EdgeSearch,
 ): EdgePoint[] {
+  const spacingMm = (side.lengthMm - 2 * END_MARGIN_MM) / (profileCount - 1);
   const points: EdgePoint[] = [];
   const gradients = new Float32Array(2 * stepCount + 3);
   for (let profileIndex = 0; profileIndex < profileCount; profileIndex++) {
-    const x = getProfilePositionMm(side, profileIndex / (profileCount - 1));
+    const x = END_MARGIN_MM + profileIndex * spacingMm;
     const maxGradient = sampleGradients(sampler, side, x, stepMm, gradients);
     for (let index = 1; index < gradients.length - 1; index++) {
       const before = gradients[index - 1];
@@ -46,14 +45,6 @@ export function findEdgePoints(
   }
   gradients.fill(0);
   return points;
-}
-
-function getProfilePositionMm({ lengthMm }: CardSide, fraction: number): number {
-  const smoothstep = fraction * fraction * (3 - 2 * fraction);
-  return (
-    END_MARGIN_MM +
-    (lengthMm - 2 * END_MARGIN_MM) * (fraction + END_DENSITY * (smoothstep - fraction))
-  );
 }
 
 /** Fills `gradients` along a profile centred on the card's outline at `x`; returns their maximum. */

@@ -18,8 +18,8 @@ const ARM_TEST_FRACTION = 0.12;
 const MIN_BASE_SCORE = 0.15;
 /** Sum of three side scores below which an open quad is not worth ranking. */
 const MIN_OPEN_QUAD_SCORE = 1;
-/** Bounds the time spent in the search for fourth sides. */
-const MAX_OPEN_QUAD_COUNT = 120;
+/** Count per pixel of the image's mean side. It bounds the time spent on fourth sides. */
+const OPEN_QUADS_PER_PX = 0.28;
 const SIDE_RATIO = CARD_SIZE_MM.width / CARD_SIZE_MM.height;
 
 /** A side that leaves the base at `corner`, along `sign` times the direction of `line`. */
@@ -51,7 +51,7 @@ export function findOpenQuads(lines: EdgeLine[], imageSize: Size): OpenQuad[] {
       pairArms(base, findArms(base, baseSign, lines, imageSize), minAreaPx),
     ),
   );
-  return selectBest(openQuads, MAX_OPEN_QUAD_COUNT);
+  return selectBest(openQuads, OPEN_QUADS_PER_PX * getMeanSidePx(imageSize));
 }
 
 /** Returns the arms to the right of `baseSign` times the direction of `base`, in that order. */

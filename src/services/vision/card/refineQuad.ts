@@ -1,21 +1,15 @@
-import { mapQuad } from '../../../utils/geometry';
-import { applyHomography } from '../../../utils/homography';
-import {
-  addPoint,
-  createMoments,
-  fitLine,
-  getCrossingPosition,
-  getPointOnLine,
-} from '../../../utils/lineFit';
+import { addPoint, createMoments, fitLine } from '../../../utils/lineFit';
 import { convertToAxisCoordinates, getDirection, type Axis } from '../../../utils/vector';
-import { getCardSide, type CardQuad, type CardSide } from './cardShape';
+import { getCardSide, shiftSide, type CardQuad } from './cardShape';
 import { findEdgePoints, type EdgePoint, type EdgeSearch } from './findEdgePoints';
 import type { FrameSampler } from './frameSampler';
 
 /** Covers the error of a line from a reduced image, and stops short of a magnetic stripe. */
 export const PROPOSAL_SEARCH: EdgeSearch = { profileCount: 24, stepMm: 0.3, stepCount: 5 };
+/** Keeps a side that was moved from returning to the stronger edge that it has left. */
+export const NARROW_SEARCH: EdgeSearch = { profileCount: 24, stepMm: 0.2, stepCount: 2 };
 /** Dense and narrow, for sides that are already on the right edge. */
-export const FINAL_SEARCH: EdgeSearch = { profileCount: 80, stepMm: 0.12, stepCount: 4 };
+export const FINAL_SEARCH: EdgeSearch = { profileCount: 80, stepMm: 0.15, stepCount: 5 };
 
 /** Fraction of the votes that a line loses per millimetre moved, so that a hidden side stays. */
 const SHIFT_COST_PER_MM = 0.02;
@@ -30,24 +24,28 @@ const MIN_INLIER_WEIGHT = 1.5;
 
 /** Moves each side to the straight edge near it in the full-resolution frame. */
 export function refineQuad(sampler: FrameSampler, corners: CardQuad, search: EdgeSearch): CardQuad {
-  const lines = corners.map((_, index) => fitSide(sampler, getCardSide(corners, index), search));
-  return mapQuad(corners, (_, index) =>
-    getPointOnLine(lines[index], getCrossingPosition(lines[index], lines[(index + 3) % 4])),
+  return corners.reduce(
+    (refined, _, index) => refineSide(sampler, refined, index, search),
+    corners,
   );
 }
 
-/** Returns the side's line in frame coordinates. */
-function fitSide(sampler: FrameSampler, side: CardSide, search: EdgeSearch): Axis {
+/** The same for the one side that starts at corner `index`. */
+export function refineSide(
+  sampler: FrameSampler,
+  corners: CardQuad,
+  index: number,
+  search: EdgeSearch,
+): CardQuad {
+  const side = getCardSide(corners, index);
   const points = findEdgePoints(sampler, side, search);
   let line = findDominantLine(points, side.lengthMm, search);
   for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
     line = fitInliers(points, line, INLIER_DISTANCE_STEPS * search.stepMm);
   }
-  const origin = applyHomography(side.toImage, line.origin);
-  return {
-    origin,
-    direction: getDirection(origin, applyHomography(side.toImage, getPointOnLine(line, 1))),
-  };
+  const slope = line.direction.y / line.direction.x;
+  const startShiftMm = line.origin.y - slope * line.origin.x;
+  return shiftSide(corners, index, startShiftMm, startShiftMm + slope * side.lengthMm);
 }
 
 /** Hough transform over the side's offset at its middle and its rise to one end, both in steps. */

@@ -10,13 +10,13 @@ import type { FrameSampler } from './frameSampler';
 
 // The weights are relative to the mean evidence of the four rounded corners.
 /** Part of a larger object has three good sides and one missing. */
-const WEAKEST_SIDE_WEIGHT = 0.4;
+const WEAKEST_SIDE_WEIGHT = 0.35;
 /** The clearest side shows what evidence this photo can give, so more is asked of a clean one. */
-const CLEAREST_SIDE_WEIGHT = 0.2;
+const CLEAREST_SIDE_WEIGHT = 0.15;
 /** Edges that run into the tip of a corner belong to a tile, a sheet or a printed stripe. */
-const SHARP_TIP_WEIGHT = 0.4;
+const SHARP_TIP_WEIGHT = 0.5;
 /** Per deviation of shape error. */
-const SHAPE_WEIGHT = 0.1;
+const SHAPE_WEIGHT = 0.08;
 
 /** ISO/IEC 7810 allows 0.3 mm; wear, thickness and errors in the sides add as much again. */
 const RADIUS_TOLERANCE_MM = 0.6;

@@ -28,7 +28,7 @@ export type Segment = {
   /** Each edge pixel has a weight of 1. */
   moments: PointMoments;
   /** Number of edge pixels, discounted for low contrast. */
-  strength: number;
+  score: number;
 };
 
 type Trace = Omit<Segment, 'ends'> & { seed: Axis };
@@ -66,16 +66,16 @@ function traceSegment(edges: EdgeMap, visited: Uint8Array, seedIndex: number): S
     origin: { x: edges.pointX[seedIndex], y: edges.pointY[seedIndex] },
     direction: { x: edges.tangentX[seedIndex], y: edges.tangentY[seedIndex] },
   };
-  const trace = { seed, line: seed, moments: createMoments(), strength: 0 };
+  const trace = { seed, line: seed, moments: createMoments(), score: 0 };
   const start = extendTrace(edges, visited, trace, 1);
   const end = extendTrace(edges, visited, trace, -1);
-  const { moments, strength } = trace;
+  const { moments, score } = trace;
   if (moments.weight < MIN_SEGMENT_LENGTH_PX) return null;
 
   const line = fitLine(moments);
   const projectPoint = (point: Point): Point =>
     getPointOnLine(line, convertToAxisCoordinates(line, point).x);
-  return { line, ends: [projectPoint(start), projectPoint(end)], moments, strength };
+  return { line, ends: [projectPoint(start), projectPoint(end)], moments, score };
 }
 
 /** Follows the edge along `sign` times the seed's direction, updating `trace`; returns its end. */
@@ -100,7 +100,7 @@ function extendTrace(edges: EdgeMap, visited: Uint8Array, trace: Trace, sign: nu
       end.x = edges.pointX[index];
       end.y = edges.pointY[index];
       addPoint(moments, end.x, end.y, 1);
-      trace.strength += edges.contrast[index] / (edges.contrast[index] + HALF_WEIGHT_CONTRAST);
+      trace.score += edges.contrast[index] / (edges.contrast[index] + HALF_WEIGHT_CONTRAST);
     }
     if (gapPx === 0) trace.line = fitLine(moments);
   }
