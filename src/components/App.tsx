@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from '../hooks/useServices';
 import type { Dependencies } from '../services/dependencies';
 import { createServices } from '../services/services';
 import { Block } from './common/Block';
 import { DoubleTapGuard } from './common/DoubleTapGuard';
+import { KeyboardProvider } from './common/keyboardViews';
 import { RootNavigator } from './RootNavigator';
 import { IsDarkContext, MAX_CONTENT_WIDTH } from './theme';
 
@@ -17,20 +16,18 @@ export function App({ dependencies }: { dependencies: Dependencies }): ReactNode
   return (
     <ServicesContext value={services}>
       <IsDarkContext value={useColorScheme() === 'dark'}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar style="auto" />
-              <Block tone="soft" style={styles.window}>
-                <DoubleTapGuard>
-                  <View style={styles.column}>
-                    <RootNavigator />
-                  </View>
-                </DoubleTapGuard>
-              </Block>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            <Block tone="soft" style={styles.window}>
+              <DoubleTapGuard>
+                <View style={styles.column}>
+                  <RootNavigator />
+                </View>
+              </DoubleTapGuard>
+            </Block>
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </IsDarkContext>
     </ServicesContext>
   );

@@ -54,7 +54,11 @@ export function RootNavigator(): ReactNode {
         ) : (
           <>
             <Stack.Screen name="Home" component={HomeScreen} listeners={{ focus: clearSession }} />
-            <Stack.Screen name="Measure" component={MeasureScreen} options={MEASURE_OPTIONS} />
+            <Stack.Screen
+              name="Measure"
+              getComponent={() => MeasureScreen}
+              options={MEASURE_OPTIONS}
+            />
             <Stack.Screen name="EnterDiameter" component={EnterDiameterScreen} />
             <Stack.Screen name="Result" component={ResultScreen} />
             <Stack.Screen name="PracticeResult" component={PracticeResultScreen} />

@@ -2,6 +2,7 @@ import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_800ExtraBold } from '@expo-google-fonts/outfit/800ExtraBold';
 import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 export type Tone = 'page' | 'primary' | 'soft' | 'strong' | 'caution' | 'danger' | 'stage';
 export type ToneColors = { background: string; text: string };
@@ -36,7 +37,7 @@ export const OVERLAY_COLORS = {
 
 export const FONT_ASSETS = { Outfit_400Regular, Outfit_600SemiBold, Outfit_800ExtraBold };
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   numeral: { fontFamily: 'Outfit_800ExtraBold', fontSize: 96, letterSpacing: -3 },
   figure: { fontFamily: 'Outfit_800ExtraBold', fontSize: 64, letterSpacing: -2 },
   display: { fontFamily: 'Outfit_800ExtraBold', fontSize: 34, letterSpacing: -0.5 },
@@ -45,7 +46,7 @@ export const TYPOGRAPHY = {
   label: { fontFamily: 'Outfit_600SemiBold', fontSize: 18, letterSpacing: 0 },
   body: { fontFamily: 'Outfit_400Regular', fontSize: 17, letterSpacing: 0.1 },
   caption: { fontFamily: 'Outfit_400Regular', fontSize: 15, letterSpacing: 0.1 },
-};
+});
 
 export const SPACING = { seam: 2, xs: 4, sm: 8, md: 12, lg: 20, xl: 32 };
 export const TILE_HEIGHT = 60;

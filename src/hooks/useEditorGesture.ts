@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, State, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getDistance, interpolatePoint, type Point, type Size } from '../utils/geometry';
@@ -15,7 +15,8 @@ import type { EditorValues } from './useEditorValues';
 /** Movement in points below which a touch selects a handle without moving it. */
 const DRAG_SLOP = 3;
 /** Movement in points that separates a tap from a pan. */
-const PAN_SLOP = 10;
+const TAP_SLOP = 8;
+const { CANCELLED } = State;
 
 export type EditorCallbacks = {
   onSelect(index: number): void;
@@ -34,15 +35,8 @@ export function useEditorGesture(
   { onSelect, onMove, onTap }: EditorCallbacks,
 ): ComposedGesture {
   const grab = useSharedValue<Grab | null>(null);
+  const pendingTap = useSharedValue<{ framePosition: Point; pagePosition: Point } | null>(null);
   const pinchCenter = useSharedValue({ x: 0, y: 0 });
-
-  function findTouchedHandle(touch: Point): number {
-    'worklet';
-    return findHandleIndex(
-      points.get().map((point) => convertFrameToView(point, transform.get())),
-      touch,
-    );
-  }
 
   function setPoint(index: number, position: Point): void {
     'worklet';
@@ -74,32 +68,43 @@ export function useEditorGesture(
     loupe.set(null);
   }
 
-  const handleDrag = Gesture.Pan()
+  const pan = Gesture.Pan()
     .minDistance(DRAG_SLOP)
-    .onBegin(({ x, y }) => {
-      const index = findTouchedHandle({ x, y });
-      if (index < 0) return;
-      grab.set({ index, initialPoint: points.get()[index], initialTouch: { x, y } });
-      loupe.set({ index, finger: { x, y } });
-      scheduleOnRN(onSelect, index);
+    .averageTouches(true)
+    .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      const touch = { x, y };
+      const handles = points.get().map((point) => convertFrameToView(point, transform.get()));
+      const index = findHandleIndex(handles, touch);
+      const framePosition = convertViewToFrame(touch, transform.get());
+      if (index >= 0) {
+        grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
+        loupe.set({ index, finger: touch });
+        scheduleOnRN(onSelect, index);
+      } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
+        pendingTap.set({ framePosition, pagePosition: { x: absoluteX, y: absoluteY } });
+      }
     })
     .onTouchesDown(({ numberOfTouches }) => {
-      // The first finger of a pinch can land on a handle.
-      if (numberOfTouches > 1) releaseHandle(false);
+      if (numberOfTouches === 1) return;
+      // The first finger of a pinch is neither a drag nor a tap.
+      releaseHandle(false);
+      pendingTap.set(null);
     })
-    .onUpdate((event) => dragHandle(event))
+    .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
+      if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
+      if (grab.get()) dragHandle({ x, y });
+      else transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
+    })
     .onEnd((event, isSuccess) => {
       dragHandle(event);
       releaseHandle(isSuccess);
     })
-    .onFinalize(() => releaseHandle(false));
-
-  const photoPan = Gesture.Pan()
-    .minDistance(PAN_SLOP)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      if (grab.get()) return;
-      transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
+    .onFinalize(({ state }) => {
+      releaseHandle(false);
+      const tap = pendingTap.get();
+      pendingTap.set(null);
+      if (tap && onTap && state !== CANCELLED)
+        scheduleOnRN(onTap, tap.framePosition, tap.pagePosition);
     });
 
   // The event's own focal point is relative to the page on the web and to the view on a phone.
@@ -111,18 +116,5 @@ export function useEditorGesture(
       transform.set(zoomView(transform.get(), scaleChange, pinchCenter.get(), frameSize, viewport));
     });
 
-  const tap = Gesture.Tap()
-    .maxDistance(PAN_SLOP)
-    .maxDuration(1500)
-    .onTouchesDown(({ numberOfTouches }, stateManager) => {
-      if (numberOfTouches > 1) stateManager.fail();
-    })
-    .onEnd(({ x, y, absoluteX, absoluteY }, isSuccess) => {
-      if (!isSuccess || !onTap || findTouchedHandle({ x, y }) >= 0) return;
-      const point = convertViewToFrame({ x, y }, transform.get());
-      const isOnPhoto = getDistance(point, clampPoint(point, frameSize)) === 0;
-      if (isOnPhoto) scheduleOnRN(onTap, point, { x: absoluteX, y: absoluteY });
-    });
-
-  return Gesture.Simultaneous(handleDrag, photoPan, pinch, tap);
+  return Gesture.Simultaneous(pan, pinch);
 }

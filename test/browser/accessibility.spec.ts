@@ -60,5 +60,6 @@ for (const textScale of [1, 2]) {
     await visitEveryScreen(page, async (name) => {
       expect.soft(await page.evaluate(findClippedWords), name).toEqual([]);
     });
+    await expect(page.getByText('Cancel')).toHaveCSS('font-size', `${18 * textScale}px`);
   });
 }

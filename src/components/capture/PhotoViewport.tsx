@@ -2,7 +2,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useEditorGesture, type EditorCallbacks } from '../../hooks/useEditorGesture';
 import type { EditorValues } from '../../hooks/useEditorValues';
@@ -67,7 +67,8 @@ export function PhotoViewport(props: PhotoViewportProps): ReactNode {
   }
 
   return (
-    <>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      {' '}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <TransformedPhoto frame={frame} transform={transform} testID="photo" />
@@ -108,7 +109,7 @@ export function PhotoViewport(props: PhotoViewportProps): ReactNode {
         />
       </TileRow>
       <Loupe frame={frame} values={values} viewport={viewport} buildPath={buildPath} />
-    </>
+    </GestureHandlerRootView>
   );
 }
 

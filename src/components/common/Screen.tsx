@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Block } from './Block';
 import { IconButton } from './Button';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardViews';
 
 type ScreenLayoutProps = {
   /** Shows a header with a Back button. */

@@ -1,21 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { formatDiameter, formatTimestamp, SIDE_LABELS } from '../../utils/formatting';
 import type { Measurement } from '../../utils/measurement';
 import { getTableCoverage } from '../../utils/sizing';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tile } from '../common/Tile';
+import type { ScreenProps } from '../navigation';
 import { SPACING, useTones } from '../theme';
 
-type SavedResultRowProps = { measurement: Measurement; onPress(): void };
-
-export function SavedResultRow({ measurement, onPress }: SavedResultRowProps): ReactNode {
-  const { side, diameterMm, startingSizeMm, createdAt, note } = measurement;
+function RowContent({ measurement }: { measurement: Measurement }): ReactNode {
+  const navigation = useNavigation<ScreenProps<'Home'>['navigation']>();
+  const { id, side, diameterMm, startingSizeMm, createdAt, note } = measurement;
   const borderColor = useTones().soft.background;
   return (
-    <Tile tone="page" testID="saved-result" style={[styles.row, { borderColor }]} onPress={onPress}>
+    <Tile
+      tone="page"
+      testID="saved-result"
+      style={[styles.row, { borderColor }]}
+      onPress={() => navigation.navigate('SavedResult', { id })}
+    >
       <View style={styles.content}>
         <View style={styles.size}>
           {getTableCoverage(diameterMm) === 'above-table' ? (
@@ -37,6 +44,9 @@ export function SavedResultRow({ measurement, onPress }: SavedResultRowProps): R
     </Tile>
   );
 }
+
+/** Every write parses all records anew, so rows are compared by value. */
+export const SavedResultRow = memo(RowContent, (a, b) => shallow(a.measurement, b.measurement));
 
 const styles = StyleSheet.create({
   row: {

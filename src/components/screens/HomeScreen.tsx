@@ -1,8 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { useHistory } from '../../hooks/useServices';
+import { StyleSheet } from 'react-native';
 import { SIDE_LABELS } from '../../utils/formatting';
 import { SIDES } from '../../utils/measurement';
 import { AppText } from '../common/AppText';
@@ -10,17 +9,12 @@ import { Button, TileRow } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Masthead } from '../common/Masthead';
 import { Screen } from '../common/Screen';
-import { Section } from '../common/Section';
 import { Tile } from '../common/Tile';
 import type { ScreenProps } from '../navigation';
-import { SavedResultRow } from '../results/SavedResultRow';
+import { SavedResultList } from '../results/SavedResultList';
 import { SPACING } from '../theme';
 
-const EMPTY_STATE_TEXT = 'No sizes yet. Measure a side or enter a diameter.';
-
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
-  const { measurements } = useHistory();
-
   const header = (
     <>
       <Masthead />
@@ -28,7 +22,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <AppText variant="label">About and Safety</AppText>
         <Icon icon={ChevronRight} />
       </Tile>
-      <Section title="Saved sizes" text={measurements.length ? undefined : EMPTY_STATE_TEXT} />
     </>
   );
 
@@ -68,18 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 
   return (
     <Screen isScrollable={false} footer={footer}>
-      <FlatList
-        data={measurements}
-        initialNumToRender={6}
-        windowSize={3}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <SavedResultRow
-            measurement={item}
-            onPress={() => navigation.navigate('SavedResult', { id: item.id })}
-          />
-        )}
-      />
+      <SavedResultList header={header} />{' '}
     </Screen>
   );
 }

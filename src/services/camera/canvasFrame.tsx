@@ -10,43 +10,52 @@ const CANVAS_STYLE: CSSProperties = {
   pointerEvents: 'none',
 };
 
-/** Resizing a canvas discards its backing store. */
-function clearCanvas(canvas: Size): void {
-  canvas.width = 0;
-  canvas.height = 0;
-}
-
-function readPixels(source: CanvasImageSource, { width, height }: Size): ImageData {
+/** Runs `draw` on a temporary canvas, whose backing store is discarded by the final resize. */
+function drawOffscreen<Result>(
+  { width, height }: Size,
+  draw: (context: OffscreenCanvasRenderingContext2D) => Result,
+): Result {
   const canvas = new OffscreenCanvas(width, height);
   try {
-    const context = canvas.getContext('2d', { willReadFrequently: true, alpha: false })!;
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(source, 0, 0, width, height);
-    return context.getImageData(0, 0, width, height);
+    return draw(canvas.getContext('2d', { willReadFrequently: true, alpha: false })!);
   } finally {
-    clearCanvas(canvas);
+    canvas.width = 0;
   }
+}
+
+/** Without a GPU, Chromium copies a visible 2D canvas on every frame, but not a bitmap renderer. */
+function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap | null): void {
+  canvas.width = bitmap?.width ?? 0;
+  canvas.height = bitmap?.height ?? 0;
+  canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(bitmap);
 }
 
 export function createCanvasFrame(source: CanvasImageSource, sourceSize: Size): CapturedFrame {
-  const imageData = readPixels(source, limitFrameSize(sourceSize));
-  const { data, width, height } = imageData;
+  const size = limitFrameSize(sourceSize);
+  const imageData = drawOffscreen(size, (context) => {
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(source, 0, 0, size.width, size.height);
+    return context.getImageData(0, 0, size.width, size.height);
+  });
   const mountedCanvases = new Set<HTMLCanvasElement>();
 
+  function detachCanvas(canvas: HTMLCanvasElement): void {
+    if (mountedCanvases.delete(canvas)) showBitmap(canvas, null);
+  }
+
   function attachCanvas(canvas: HTMLCanvasElement): () => void {
-    Object.assign(canvas, { width, height })
-      .getContext('2d', { alpha: false })!
-      .putImageData(imageData, 0, 0);
+    const bitmap = drawOffscreen(size, (context) => {
+      context.putImageData(imageData, 0, 0);
+      return context.canvas.transferToImageBitmap();
+    });
+    showBitmap(canvas, bitmap);
     mountedCanvases.add(canvas);
-    return () => {
-      clearCanvas(canvas);
-      mountedCanvases.delete(canvas);
-    };
+    return () => detachCanvas(canvas);
   }
 
   return {
-    image: { data, width, height },
+    image: { ...size, data: imageData.data },
     Picture: () => <canvas ref={attachCanvas} style={CANVAS_STYLE} aria-hidden />,
-    disposePicture: () => mountedCanvases.forEach(clearCanvas),
+    disposePicture: () => mountedCanvases.forEach(detachCanvas),
   };
 }

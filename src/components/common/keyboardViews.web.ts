@@ -1,0 +1,3 @@
+// A browser resizes the page for its keyboard and scrolls to the focused field by itself.
+export { Fragment as KeyboardProvider } from 'react';
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
