@@ -10,11 +10,9 @@ export const BAND_STEP_MM = 0.1;
 /** Each profile averages two parallel scans this far to either side, against noise. */
 const SCAN_OFFSET_MM = 0.13;
 /** Favours a change of material over a shadow's edge, which changes only luma. */
-const BAND_CHROMA_WEIGHT = 1.5;
+const BAND_CHROMA_WEIGHT = 1.2;
 /** The RGB values of both scans at one position. */
 const SAMPLE_STRIDE = 6;
-const BAND_GAMMA = 1;
-const BAND_SPAN = 1;
 
 /** The frame's contrast, in 8-bit levels, along the normals of an approximate boundary. */
 export type ContrastBand = {
@@ -42,11 +40,7 @@ function getContrast(profile: Float32Array, first: number, second: number): numb
   const green = (green1 * sum0 - green0 * sum1) * chromaScale;
   const blue = (blue1 * sum0 - blue0 * sum1) * chromaScale;
   const luma = 0.299 * (red1 - red0) + 0.587 * (green1 - green0) + 0.114 * (blue1 - blue0);
-  return (
-    (((sum0 + sum1) / 1200) ** (BAND_GAMMA - 1) *
-      Math.sqrt(luma * luma + red * red + green * green + blue * blue)) /
-    2
-  );
+  return Math.sqrt(luma * luma + red * red + green * green + blue * blue) / 2;
 }
 
 export function createBandSampler(image: RgbaImage, cardToImage: Homography): BandSampler {
@@ -69,14 +63,14 @@ export function createBandSampler(image: RgbaImage, cardToImage: Homography): Ba
   return (normals, halfWidthMm) => {
     const columnCount = 2 * Math.round(halfWidthMm / BAND_STEP_MM) + 1;
     const contrasts = new Float32Array(normals.length * columnCount);
-    const profile = new Float32Array((columnCount + 2 * BAND_SPAN) * SAMPLE_STRIDE);
+    const profile = new Float32Array((columnCount + 2) * SAMPLE_STRIDE);
     normals.forEach((normal, row) => {
       sampleProfile(normal, profile);
       for (let column = 0; column < columnCount; column++) {
         contrasts[row * columnCount + column] = getContrast(
           profile,
           column * SAMPLE_STRIDE,
-          (column + 2 * BAND_SPAN) * SAMPLE_STRIDE,
+          (column + 2) * SAMPLE_STRIDE,
         );
       }
     });

@@ -5,7 +5,6 @@ import {
   convertFromAxisCoordinates,
   convertToAxisCoordinates,
   getMeanPoint,
-  translatePoint,
   type Axis,
 } from '../../../utils/vector';
 import type { EdgePoint } from './edgePoints';
@@ -29,8 +28,9 @@ const MAX_PASS_COUNT = 3;
 const CONVERGED_SHIFT_MM = 0.7;
 /** Segments with less support are interpolated rather than seen. */
 const MIN_VISIBLE_SUPPORT = 0.3;
-/** A pole at least this many widths behind the tip faces the flanks of a short, wide target. */
-const MIN_POLE_DEPTH = 0.35;
+/** The pole lies behind the tip by the greater of these shares, so that it faces the flanks. */
+const POLE_LENGTH_SHARE = 0.6;
+const POLE_WIDTH_SHARE = 0.3;
 /** A target that enters the card over `entryEdge`. */
 export type Protrusion = { contour: Contour; entryEdge: Axis };
 
@@ -67,11 +67,10 @@ function findCenter({ contour, entryEdge }: Protrusion): Point | null {
   const lengthMm = Math.max(...depths) - Math.min(...depths);
   const widthMm = Math.max(...offsets) - Math.min(...offsets);
   return convertFromAxisCoordinates(entryEdge, {
-    x: Math.max(...depths) - Math.max(lengthMm * LEN_F, MIN_POLE_DEPTH * widthMm),
+    x: Math.max(...depths) - Math.max(POLE_LENGTH_SHARE * lengthMm, POLE_WIDTH_SHARE * widthMm),
     y: Math.max(...offsets) - widthMm / 2,
   });
 }
-const LEN_F = 0.5;
 
 /** Traces the rounded target near `tapMm`. Null unless it enters the card over an edge. */
 export function findProtrusion(

@@ -12,26 +12,36 @@ const MIN_COIN_RADIUS_MM = 7.5;
 const FACE_MARGIN_MM = 2.6;
 /** About half the stroke width of a coin's lettering. */
 const RELIEF_SCALE_MM = 0.6;
-const MIN_RELIEF = 2.4;
-/** Common coins are within 0.5 mm of this, which leaves at most 0.1 mm of error in the diameter. */
+/** Strong over weak luma gradients of the face. Noise alone gives at most about 2. */
+const MIN_RELIEF_RATIO = 2.4;
+/** About 450 samples, so that thin lettering is not missed. */
+const FACE_GRID_STEPS = 12;
+/** Common coins are within 0.5 mm of this, which leaves about 0.1 mm of error in the diameter. */
 const COIN_THICKNESS_MM = 1.85;
 
-export function getRelief(patch: Patch, { center, radius }: Circle) {
+/** True when the face has the lettering or portrait of a coin, rather than the even tone of print. */
+function hasRelief(patch: Patch, { center, radius }: Circle): boolean {
   const getLuma = (x: number, y: number): number => Math.exp(patch[getCellOffset(x, y)]);
-  const r = RELIEF_SCALE_MM;
-  const responses = createCircleGrid({ center, radius: radius - FACE_MARGIN_MM - r }, 16).map(
-    ({ x, y }) =>
-      Math.hypot(getLuma(x + r, y) - getLuma(x - r, y), getLuma(x, y + r) - getLuma(x, y - r)),
+  const face = { center, radius: radius - FACE_MARGIN_MM - RELIEF_SCALE_MM };
+  const gradients = createCircleGrid(face, FACE_GRID_STEPS).map(({ x, y }) =>
+    Math.hypot(
+      getLuma(x + RELIEF_SCALE_MM, y) - getLuma(x - RELIEF_SCALE_MM, y),
+      getLuma(x, y + RELIEF_SCALE_MM) - getLuma(x, y - RELIEF_SCALE_MM),
+    ),
   );
-  return getPercentile(responses, 0.9) / (getPercentile(responses, 0.25) + 1);
+  // One level is added for quantisation, the only noise on a perfectly even face.
+  return getPercentile(gradients, 0.9) > MIN_RELIEF_RATIO * (getPercentile(gradients, 0.25) + 1);
 }
 
-/** Returns the outline in card coordinates. */
+/**
+ * Returns the outline in card coordinates. A coin's face is nearer the lens than the card and so
+ * appears larger; its line is scaled to the coin's footprint on the card.
+ */
 export function measureDisc(patch: Patch, rim: Circle, cameraMm: Vector3): Outline {
   const { center } = rim;
-  const heightMm =
-    rim.radius >= MIN_COIN_RADIUS_MM && getRelief(patch, rim) > MIN_RELIEF ? COIN_THICKNESS_MM : 0;
-  const radiusMm = rim.radius * (1 - heightMm / cameraMm.z);
+  const isCoin = rim.radius >= MIN_COIN_RADIUS_MM && hasRelief(patch, rim);
+  const radiusMm = isCoin ? rim.radius * (1 - COIN_THICKNESS_MM / cameraMm.z) : rim.radius;
+  // The side wall shows towards the lens, so the line runs across that direction.
   const direction = getPerpendicular(getDirection(center, cameraMm));
   return {
     points: createCircleNormals(rim, DISC_POINT_COUNT).map(({ origin }) => origin),

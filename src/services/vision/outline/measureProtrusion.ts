@@ -11,7 +11,7 @@ import type { Contour } from './traceContour';
 /** Behind the last section with this support, the flanks have merged into the breast. */
 const MIN_FLANK_SUPPORT = 0.4;
 /** The widening rate is taken over this many sections to either side, against noise. */
-const RATE_SPAN = 2;
+const RATE_SPAN = 4;
 /** The tip ends, and the shaft begins, where the width grows by less than this per millimetre. */
 const MAX_SHAFT_RATE = 0.45;
 /** The flare begins where the widening rate rises again by this much. */

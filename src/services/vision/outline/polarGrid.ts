@@ -9,7 +9,7 @@ import { convertFromAxisCoordinates, type Axis } from '../../../utils/vector';
 
 export const SECTOR_COUNT = 28;
 /** The sweep is centred on the tip. The gap faces the base, which has no reliable edge. */
-const SWEEP_DEGREES = 290;
+const SWEEP_DEGREES = 270;
 export const SECTOR_RADIANS = (SWEEP_DEGREES * Math.PI) / 180 / SECTOR_COUNT;
 
 export const INNER_RADIUS_MM = MIN_PHOTO_DIAMETER_MM / 2;

@@ -7,7 +7,7 @@ import type { Contour } from './traceContour';
 /** About two points per millimetre of a typical contour. */
 const CONTOUR_POINT_COUNT = 88;
 /** Covers the error of the traced contour. */
-const CONTOUR_BAND_MM = 0.7;
+const CONTOUR_BAND_MM = 0.5;
 /** Rows whose best contrast is below about this many levels have little influence on the path. */
 const NOISE_CONTRAST_LEVELS = 6;
 /** Per squared column of change between rows: print next to the target must not pull the path. */
@@ -16,9 +16,7 @@ const MAX_COLUMN_STEP = 2;
 /** Per squared column from the middle: where no edge is visible, the traced contour stands. */
 const COLUMN_OFFSET_COST = 0.005;
 /** Passes that round the traced contour's corners, and that average the refined points' noise. */
-const PRE_SMOOTH = 3;
-const SMOOTHING_PASS_COUNT = 2;
-const INWARD = 0;
+const SMOOTHING_PASS_COUNT = 3;
 
 /** Returns, per row, the cell of the smooth path with the highest contrast (Viterbi). */
 function findBestPath({ normals, columnCount, contrasts }: ContrastBand): number[] {
@@ -40,11 +38,7 @@ function findBestPath({ normals, columnCount, contrasts }: ContrastBand): number
         }
       }
       const offset = column - (columnCount - 1) / 2;
-      scores[index] =
-        bestScore +
-        contrasts[index] / scale -
-        COLUMN_OFFSET_COST * offset * offset -
-        INWARD * offset;
+      scores[index] = bestScore + contrasts[index] / scale - COLUMN_OFFSET_COST * offset * offset;
     }
   }
   const path = [findMaximumIndex(scores, scores.length - columnCount)];
@@ -55,7 +49,7 @@ function findBestPath({ normals, columnCount, contrasts }: ContrastBand): number
 /** Moves the contour onto the silhouette at the frame's resolution. */
 export function refineContour(sampleBand: BandSampler, contour: Contour): Contour {
   const samples = resamplePolyline(contour.points, CONTOUR_POINT_COUNT);
-  const normals = smoothPolyline(samples, PRE_SMOOTH).map((origin, index, points) => ({
+  const normals = smoothPolyline(samples, SMOOTHING_PASS_COUNT).map((origin, index, points) => ({
     origin,
     direction: getPerpendicular(
       getDirection(points[index + 1] ?? origin, points[index - 1] ?? origin),

@@ -5,7 +5,7 @@ import {
   type Circle,
 } from '../../../utils/circle';
 import { getDistance, type Point } from '../../../utils/geometry';
-import { getWeakestArcSupport } from './circleSupport';
+import { getCircleSupport, getWeakestArcSupport, selectCircleInliers } from './circleSupport';
 import {
   BAND_STEP_MM,
   getBandOffsetMm,
@@ -36,7 +36,10 @@ const COMPLETE_INLIER_SHARE = 0.87;
 const COMPLETE_ARC_SUPPORT = 0.42;
 /** Drops the weakest peaks, which only cost time. */
 const MIN_PEAK_WEIGHT = 0.07;
-const VOTE_POWER = 3;
+/** Spreads a peak's vote over the scatter of one edge. */
+const ADJACENT_BIN_WEIGHT = 0.7;
+/** A fit that keeps less of the first circle's support has missed an edge too soft to give peaks. */
+const MIN_RETAINED_SUPPORT = 0.75;
 
 const BIN_COUNT = 2 * Math.round((RIM_BAND_MM + MAX_CENTER_SHIFT_MM) / BAND_STEP_MM) + 1;
 
@@ -76,13 +79,12 @@ function accumulateRadiusVotes(peaks: readonly RadialPeak[], shiftMm: Point): nu
     const { direction, offsetMm, weight } = peaks[index];
     const shiftedMm = offsetMm - shiftMm.x * direction.x - shiftMm.y * direction.y;
     const bin = (shiftedMm / BAND_STEP_MM + BIN_COUNT / 2) | 0;
-    votes[bin - 1] += weight * SIDE_VOTE;
+    votes[bin - 1] += weight * ADJACENT_BIN_WEIGHT;
     votes[bin] += weight;
-    votes[bin + 1] += weight * SIDE_VOTE;
+    votes[bin + 1] += weight * ADJACENT_BIN_WEIGHT;
   }
   return votes;
 }
-const SIDE_VOTE = 0.7;
 
 /** A coin's edge and raised rim are concentric, as are a ring's two edges, but a shadow is not. */
 function findOuterCircle(peaks: readonly RadialPeak[], { center, radius }: Circle): Circle {
@@ -91,7 +93,7 @@ function findOuterCircle(peaks: readonly RadialPeak[], { center, radius }: Circl
     Math.round(MAX_CENTER_SHIFT_MM / BAND_STEP_MM),
   );
   const concentrations = shifts.map((shift) =>
-    accumulateRadiusVotes(peaks, shift).reduce((sum, vote) => sum + vote ** VOTE_POWER, 0),
+    accumulateRadiusVotes(peaks, shift).reduce((sum, vote) => sum + vote * vote * vote, 0),
   );
   const bestShift = shifts[findMaximumIndex(concentrations)];
   const votes = accumulateRadiusVotes(peaks, bestShift);
@@ -103,25 +105,37 @@ function findOuterCircle(peaks: readonly RadialPeak[], { center, radius }: Circl
   };
 }
 
-/** Fits the disc's outer edge at the frame's resolution. Null when no such edge is near `candidate`. */
+/** Returns the circle through the outer radial peaks near `candidate`, and the share of rays on it. */
+function fitRadialPeaks(
+  sampleBand: BandSampler,
+  candidate: Circle,
+): { circle: Circle | null; inlierShare: number } {
+  const peaks = findRadialPeaks(sampleBand(createCircleNormals(candidate, RAY_COUNT), RIM_BAND_MM));
+  const points = peaks.map(({ point }) => point);
+  const selectInliers = ({ center, radius }: Circle): Point[] =>
+    points.filter((point) => Math.abs(getDistance(point, center) - radius) < RIM_TOLERANCE_MM);
+
+  const firstFit = fitCircle(selectInliers(findOuterCircle(peaks, candidate)));
+  const inliers = firstFit ? selectInliers(firstFit) : [];
+  return { circle: fitCircle(inliers), inlierShare: inliers.length / RAY_COUNT };
+}
+
+/** Fits the disc's outer edge at the frame's resolution. Null when `candidate` is not near a disc. */
 export function refineRim(
   sampleBand: BandSampler,
   edgePoints: readonly EdgePoint[],
   candidate: Circle,
 ): Rim | null {
-  const peaks = findRadialPeaks(sampleBand(createCircleNormals(candidate, RAY_COUNT), RIM_BAND_MM));
-  const selectInliers = ({ center, radius }: Circle): Point[] =>
-    peaks
-      .map(({ point }) => point)
-      .filter((point) => Math.abs(getDistance(point, center) - radius) < RIM_TOLERANCE_MM);
+  const nearbyPoints = selectCircleInliers(edgePoints, candidate, RIM_BAND_MM);
+  const hasEveryArc = (circle: Circle): boolean =>
+    getWeakestArcSupport(nearbyPoints, circle) >= COMPLETE_ARC_SUPPORT;
+  const { circle, inlierShare } = fitRadialPeaks(sampleBand, candidate);
 
-  const firstFit = fitCircle(selectInliers(findOuterCircle(peaks, candidate)));
-  const inliers = firstFit ? selectInliers(firstFit) : [];
-  const rim = fitCircle(inliers);
-  if (!rim) return null;
-  const inlierShare = inliers.length / RAY_COUNT;
-  const isComplete =
-    inlierShare >= COMPLETE_INLIER_SHARE ||
-    getWeakestArcSupport(edgePoints, rim) >= COMPLETE_ARC_SUPPORT;
-  return isComplete || inlierShare >= MIN_INLIER_SHARE ? { ...rim, isComplete } : null;
+  const support = circle ? getCircleSupport(nearbyPoints, circle) : 0;
+  const hasLostEdge = support < MIN_RETAINED_SUPPORT * getCircleSupport(nearbyPoints, candidate);
+  if (hasLostEdge && hasEveryArc(candidate)) return { ...candidate, isComplete: true };
+  if (!circle) return null;
+
+  const isComplete = inlierShare >= COMPLETE_INLIER_SHARE || hasEveryArc(circle);
+  return isComplete || inlierShare >= MIN_INLIER_SHARE ? { ...circle, isComplete } : null;
 }

@@ -54,11 +54,8 @@ export function cutSections({ points, supports }: Contour, axis: Axis, shear = 0
         positionMm: left.x,
         centerMm: (left.y + right.y) / 2,
         widthMm: right.y - left.y,
-        support:
-          Math.min(left.support, right.support) * (1 - MAX_SHARE) +
-          MAX_SHARE * Math.max(left.support, right.support),
+        support: Math.min(left.support, right.support),
         alignment: (left.alignment + right.alignment) / 2,
       };
     });
 }
-const MAX_SHARE = 0;

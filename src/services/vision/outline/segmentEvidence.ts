@@ -90,7 +90,7 @@ export function accumulateSegmentSupports(
     const outwardMm = tangentDistanceMm > 0 ? COLOR_PROBE_MM : -COLOR_PROBE_MM;
     const mismatchStep =
       getMismatch(point.x + outwardMm * normalX, point.y + outwardMm * normalY) -
-      getMismatch(point.x - IN_F * outwardMm * normalX, point.y - IN_F * outwardMm * normalY);
+      getMismatch(point.x - outwardMm * normalX, point.y - outwardMm * normalY);
     const sectorShare = (point.weightMm * radialCosine) / (radiusMm * SECTOR_RADIANS);
     edge.weight = sectorShare * (1 + COLOR_WEIGHT * mismatchStep);
     edge.ring = log(radiusMm / INNER_RADIUS_MM) / RING_LOG_STEP;
@@ -103,7 +103,6 @@ export function accumulateSegmentSupports(
   });
   return supports;
 }
-const IN_F = 1;
 
 /** Per ring, the outermost ring whose edges are distinct from its own. */
 const INNER_RINGS = Array.from({ length: RING_COUNT }, (_, ring) =>

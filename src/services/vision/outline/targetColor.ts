@@ -14,9 +14,9 @@ const CHROMA_TOLERANCE = 0.08;
 /** Variation over one surface, as shares of its saturation. Hue is the more stable. */
 const SATURATION_VARIATION = 0.2;
 const HUE_VARIATION = 0.08;
-/** A highlight adds white, so saturation may fall by up to this much per unit of log luma. */
+/** A highlight adds white: per unit of log luma, saturation may fall by this amount plus this share. */
 const HIGHLIGHT_DESATURATION = 0.3;
-const SPEC_B = 0.7;
+const HIGHLIGHT_DESATURATION_SHARE = 0.7;
 
 /** Returns 0 where the card coordinates have the target's colour, rising to 1 where they do not. */
 export type ColorMismatch = (xMm: number, yMm: number) => number;
@@ -43,7 +43,8 @@ export function learnTargetColor(patch: Patch, region: Circle): ColorMismatch {
     const lumaChange = patch[offset] - luma;
     const saturationChange = patch[offset + 1] * hueX + patch[offset + 2] * hueY - saturation;
     // Any saturation change between zero and that of a pure highlight is free.
-    const halfRange = (-lumaChange * (HIGHLIGHT_DESATURATION + SPEC_B * saturation)) / 2;
+    const halfRange =
+      (-lumaChange * (HIGHLIGHT_DESATURATION + HIGHLIGHT_DESATURATION_SHARE * saturation)) / 2;
     const excess = abs(saturationChange - halfRange) - abs(halfRange);
 
     const lumaError = lumaChange / (lumaChange > 0 ? BRIGHTER_TOLERANCE : DARKER_TOLERANCE);

@@ -18,11 +18,10 @@ const ENCLOSED_EDGE_COST = 0.3;
 /** Offsets the advantage of small contours, whose short segments match skin texture by chance. */
 const GAIN_PER_RING = 0.003;
 /** Per squared radian of turn. Bridges a stretch with no edge by a smooth arc. */
-const BEND_COST = 1;
-/** Per radian of concave turn. Keeps the contour from following the areola or print outwards. */
-const CONCAVE_COST = 3;
-/** The limits of the turn between segments; the concave one only absorbs quantisation. */
+const BEND_COST = 0.6;
+/** Allows the corner of a flat tip. */
 const MAX_CONVEX_TURN_RADIANS = 0.75;
+/** Only absorbs quantisation, so that the contour cannot follow the areola or print outwards. */
 const MAX_CONCAVE_TURN_RADIANS = 0.1;
 
 /** An open polyline from one side of the base, round the tip, to the other, in card coordinates. */
@@ -37,7 +36,7 @@ const TRANSITIONS = SLOPE_ANGLES.map((angle) =>
   SLOPE_ANGLES.flatMap((previousAngle, slopeIndex) => {
     const turn = SECTOR_RADIANS + previousAngle - angle;
     if (turn < -MAX_CONCAVE_TURN_RADIANS || turn > MAX_CONVEX_TURN_RADIANS) return [];
-    return { slopeIndex, cost: BEND_COST * turn * turn + CONCAVE_COST * Math.max(0, -turn) };
+    return { slopeIndex, cost: BEND_COST * turn * turn };
   }),
 );
 
