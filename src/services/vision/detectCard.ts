@@ -12,11 +12,11 @@ import { selectBest } from './card/selectBest';
 /** In a smaller frame a card's rounded corner is under two pixels wide. */
 const MIN_FRAME_SIDE_PX = 32;
 /** Tiles, phones and coasters score less; a card with one hidden corner scores more. */
-const MIN_SCORE = 0.47;
-/** Takes four clear corners and the right shape, so a finer search cannot improve on it. */
-const CONCLUSIVE_SCORE = 0.72;
-/** Candidates per scale whose sides are searched for again. */
-const RELOCATED_CANDIDATE_COUNT = 3;
+const MIN_SCORE = 0.45;
+/** Needs clear corners and the right shape, so the finer image rarely gives a better candidate. */
+const CONCLUSIVE_SCORE = 0.7;
+/** Candidates per scale whose sides are searched for again. More find no further cards. */
+const RELOCATED_CANDIDATE_COUNT = 2;
 /** Relocation rarely lifts a candidate that is further behind the best. */
 const RELOCATION_SCORE_MARGIN = 0.25;
 

@@ -11,7 +11,7 @@ import type { Segment } from './traceSegments';
 
 /** Counts per pixel of the image's mean side. They bound the time spent on a busy background. */
 const SEGMENTS_PER_PX = 1.2;
-const LINES_PER_PX = 0.3;
+const LINES_PER_PX = 0.28;
 /** Cheap tests that spare most pairs of segments a joint fit. */
 const MAX_MERGE_SINE = 0.1;
 const MAX_MERGE_OFFSET_PX = 8;

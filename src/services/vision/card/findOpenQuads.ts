@@ -15,7 +15,7 @@ const MIN_ARM_SUPPORT = 0.2;
 /** That short side, as a fraction of the image's mean side. */
 const ARM_TEST_FRACTION = 0.12;
 /** The least that a thumb leaves of a short side. */
-const MIN_BASE_SCORE = 0.15;
+const MIN_BASE_SCORE = 0.25;
 /** Sum of three side scores below which an open quad is not worth ranking. */
 const MIN_OPEN_QUAD_SCORE = 1;
 /** Count per pixel of the image's mean side. It bounds the time spent on fourth sides. */

@@ -1,3 +1,4 @@
+import { recoverCameraPose } from '../../../utils/cameraPose';
 import { CARD_CORNER_RADIUS_MM, CARD_SIZE_MM } from '../../../utils/cardCalibration';
 import { getCardSide, getShapeError, type CardQuad, type CardSide } from './cardShape';
 import {
@@ -17,6 +18,8 @@ const CLEAREST_SIDE_WEIGHT = 0.15;
 const SHARP_TIP_WEIGHT = 0.5;
 /** Per deviation of shape error. */
 const SHAPE_WEIGHT = 0.08;
+/** Per squared sine of the tilt: many shapes are an oblique view of a card, so it needs more. */
+const TILT_WEIGHT = 0.25;
 
 /** ISO/IEC 7810 allows 0.3 mm; wear, thickness and errors in the sides add as much again. */
 const RADIUS_TOLERANCE_MM = 0.6;
@@ -45,11 +48,13 @@ export function scoreQuad(sampler: FrameSampler, corners: CardQuad): ScoredQuad 
   const sideEvidence = sides.map(({ toImage }, index) =>
     measureEvidence(sampler, toImage, LONG_AND_SHORT_SIDE_PROBES[index % 2]),
   );
+  const { tiltDegrees } = recoverCameraPose(sides[0].toImage, sampler.image);
   const score =
     sides.reduce((sum, side) => sum + scoreCorner(sampler, side), 0) / sides.length +
     WEAKEST_SIDE_WEIGHT * Math.min(...sideEvidence) -
     CLEAREST_SIDE_WEIGHT * Math.max(...sideEvidence) -
-    SHAPE_WEIGHT * shapeError;
+    SHAPE_WEIGHT * shapeError -
+    TILT_WEIGHT * Math.sin((tiltDegrees * Math.PI) / 180) ** 2;
   return { corners, score };
 }
 

@@ -12,7 +12,7 @@ import { findEdgePixel, type EdgeMap } from './detectEdges';
 /** Shorter runs of aligned pixels are common in noise and texture. */
 const MIN_SEGMENT_LENGTH_PX = 6;
 /** Seeds lie on a grid that every segment of the minimum length crosses. */
-const SEED_SPACING_PX = 3;
+const SEED_SPACING_PX = 4;
 /** A seed needs aligned pixels this far away on both sides, which rejects most noise cheaply. */
 const SEED_RADIUS_PX = 2;
 /** An edge is interrupted for about this length where another edge meets it. */
