@@ -3,8 +3,9 @@ import type { RgbaImage } from '../../utils/frame';
 import type { Line, Point } from '../../utils/geometry';
 import { applyHomography, type Homography } from '../../utils/homography';
 import { measureDiameter, type Outline } from '../../utils/measureDiameter';
+import { separateCardOutline, type SceneEdges } from './outline/cardOutline';
 import { createBandSampler, type BandSampler } from './outline/contrastBand';
-import { findEdgePoints, type EdgePoint } from './outline/edgePoints';
+import { findEdgePoints } from './outline/edgePoints';
 import { findCircle } from './outline/findCircle';
 import { findProtrusion } from './outline/findProtrusion';
 import { findRod } from './outline/findRod';
@@ -19,11 +20,11 @@ import { refineRim, type Rim } from './outline/refineRim';
 /** The top of a tall target can appear this far past the card's edge. */
 const MAX_TAP_OVERHANG_MM = 12;
 
-type Scene = {
+type Scene = SceneEdges & {
   calibration: CardCalibration;
   tapMm: Point;
   patch: Patch;
-  edgePoints: EdgePoint[];
+
   sampleBand: BandSampler;
 };
 
@@ -37,8 +38,8 @@ function detectRim({ tapMm, edgePoints, sampleBand }: Scene): Rim | null {
 }
 
 function detectProtrusion(scene: Scene): Outline | null {
-  const { calibration, tapMm, patch, edgePoints, sampleBand } = scene;
-  const protrusion = findProtrusion(patch, edgePoints, tapMm);
+  const { calibration, tapMm, patch, sampleBand } = scene;
+  const protrusion = findProtrusion(patch, scene, tapMm);
   if (!protrusion) return null;
   const contour = refineContour(sampleBand, protrusion.contour);
   const axis = findSymmetryAxis(contour, protrusion.entryEdge, calibration.cameraPositionMm);
@@ -75,9 +76,9 @@ export function detectOutline(
 
   const patch = rectifyPatch(image, cardToImage);
   try {
-    const edgePoints = findEdgePoints(patch);
+    const edges = separateCardOutline(findEdgePoints(patch));
     const sampleBand = createBandSampler(image, cardToImage);
-    const outlineMm = detectTarget({ calibration, tapMm, patch, edgePoints, sampleBand });
+    const outlineMm = detectTarget({ calibration, tapMm, patch, sampleBand, ...edges });
     return (
       outlineMm && {
         points: outlineMm.points.map((point) => applyHomography(cardToImage, point)),

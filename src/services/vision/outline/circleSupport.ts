@@ -32,9 +32,13 @@ export function getCircleSupport(edgePoints: readonly EdgePoint[], circle: Circl
 }
 
 /** Returns the same share for the least supported arc of `ARC_RADIANS`. */
-export function getWeakestArcSupport(edgePoints: readonly EdgePoint[], circle: Circle): number {
+export function getWeakestArcSupport(
+  edgePoints: readonly EdgePoint[],
+  circle: Circle,
+  toleranceMm?: number,
+): number {
   const { center, radius } = circle;
-  const inliers = selectCircleInliers(edgePoints, circle);
+  const inliers = selectCircleInliers(edgePoints, circle, toleranceMm);
   const minProjectionMm = radius * Math.cos(ARC_RADIANS / 2);
   const lengthsMm = createCircleNormals(circle, ARC_COUNT).map(({ direction }) =>
     sumEdgeWeightsMm(

@@ -12,12 +12,12 @@ const MAX_RADIUS_MM = MAX_PHOTO_DIAMETER_MM / 2;
 const CELL_SIZE_MM = 0.8;
 /** A tap on the rim counts as a tap on the disc. */
 const TAP_TOLERANCE_MM = 0.5;
-/** Enough for a coin's edge, its rim and its shadow, and for round print nearby. */
-const CANDIDATE_COUNT = 5;
+/** Enough for a coin's edge, its raised rim and its shadow. */
+const CANDIDATE_COUNT = 3;
 /** Inlier distances of the successive refits. */
 const FIT_TOLERANCES_MM = [0.9, 0.5, 0.3];
 /** The weighted fraction of the circumference that must lie on edges. */
-const MIN_CIRCLE_SUPPORT = 0.3;
+const MIN_CIRCLE_SUPPORT = 0.38;
 
 /** A larger circle with this share of the best support wins: it is a ring's or a coin's outer edge. */
 const MIN_OUTER_SUPPORT_SHARE = 0.75;

@@ -7,8 +7,9 @@ import {
   getMeanPoint,
   type Axis,
 } from '../../../utils/vector';
-import type { EdgePoint } from './edgePoints';
-import { findEntryEdge, isAttached } from './entryEdge';
+import type { SceneEdges } from './cardOutline';
+import { findEntryEdge, isEdgeCovered } from './entryEdge';
+import { isPlausibleContour } from './isPlausibleContour';
 import type { Patch } from './patch';
 import { accumulateSegmentSupports } from './segmentEvidence';
 
@@ -25,12 +26,14 @@ const SHIFT_RADIUS_MM = 6;
 const MIN_START_INSET_MM = 1;
 /** The contour is traced again from its own centre, so that it does not depend on the tap. */
 const MAX_PASS_COUNT = 3;
-const CONVERGED_SHIFT_MM = 0.7;
+const CONVERGED_SHIFT_MM = 1;
 /** Segments with less support are interpolated rather than seen. */
 const MIN_VISIBLE_SUPPORT = 0.3;
-/** The pole lies behind the tip by the greater of these shares, so that it faces the flanks. */
-const POLE_LENGTH_SHARE = 0.6;
-const POLE_WIDTH_SHARE = 0.3;
+/** The pole lies this share of the way from the tip to the entry edge, so that it faces the flanks. */
+const POLE_DEPTH_SHARE = 0.6;
+/** In widths of the target. From farther back, the flanks near the tip are too steep for the grid. */
+const MAX_POLE_SETBACK = 0.85;
+
 /** A target that enters the card over `entryEdge`. */
 export type Protrusion = { contour: Contour; entryEdge: Axis };
 
@@ -62,20 +65,19 @@ function findCenter({ contour, entryEdge }: Protrusion): Point | null {
     )
     .map((point) => convertToAxisCoordinates(entryEdge, point));
   if (visiblePoints.length === 0) return null;
-  const depths = visiblePoints.map(({ x }) => x);
-  const offsets = visiblePoints.map(({ y }) => y);
-  const lengthMm = Math.max(...depths) - Math.min(...depths);
-  const widthMm = Math.max(...offsets) - Math.min(...offsets);
+  const tipDepthMm = Math.max(...visiblePoints.map(({ x }) => x));
+  const offsetsMm = visiblePoints.map(({ y }) => y);
+  const widthMm = Math.max(...offsetsMm) - Math.min(...offsetsMm);
   return convertFromAxisCoordinates(entryEdge, {
-    x: Math.max(...depths) - Math.max(POLE_LENGTH_SHARE * lengthMm, POLE_WIDTH_SHARE * widthMm),
-    y: Math.max(...offsets) - widthMm / 2,
+    x: tipDepthMm - Math.min(POLE_DEPTH_SHARE * tipDepthMm, MAX_POLE_SETBACK * widthMm),
+    y: Math.max(...offsetsMm) - widthMm / 2,
   });
 }
 
 /** Traces the rounded target near `tapMm`. Null unless it enters the card over an edge. */
 export function findProtrusion(
   patch: Patch,
-  edgePoints: readonly EdgePoint[],
+  { edgePoints, cardOutlinePoints }: SceneEdges,
   tapMm: Point,
 ): Protrusion | null {
   function traceFromCenter(center: Point, passCount: number): Protrusion | null {
@@ -87,10 +89,14 @@ export function findProtrusion(
 
     const nextCenter = findCenter(protrusion);
     if (!nextCenter) return null;
-    const isFinal =
-      passCount === MAX_PASS_COUNT || getDistance(center, nextCenter) < CONVERGED_SHIFT_MM;
-    if (!isFinal) return traceFromCenter(nextCenter, passCount + 1);
-    return isAttached(contour, entryEdge, edgePoints, getMismatch) ? protrusion : null;
+    if (passCount < MAX_PASS_COUNT && getDistance(center, nextCenter) > CONVERGED_SHIFT_MM) {
+      return traceFromCenter(nextCenter, passCount + 1);
+    }
+    const isCovered = isEdgeCovered(cardOutlinePoints, getMismatch, entryEdge);
+    const isBackgroundTap = !isCovered && getCardEdgeDistanceMm(tapMm) < 0;
+    return !isBackgroundTap && isPlausibleContour(contour, entryEdge, isCovered)
+      ? protrusion
+      : null;
   }
   return traceFromCenter(findStartPoint(patch, tapMm), 1);
 }

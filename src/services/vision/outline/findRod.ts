@@ -16,9 +16,9 @@ const MIN_ROD_WIDTH_MM = 9;
 const MIN_ROD_ASPECT = 3;
 const MAX_ROD_ASPECT = 4.6;
 /** A rod is extended while its sides have more than this mean support. */
-const NEUTRAL_SIDE_SUPPORT = 0.3;
+const NEUTRAL_SIDE_SUPPORT = 0.25;
 /** A longer lapse of support means that another object covers the lines, which are then print. */
-const MAX_SCORE_DROP_MM = 1;
+const MAX_SCORE_DROP_MM = 2;
 /** A fully supported end scores as much as this length of fully supported sides. */
 const END_SCORE_MM = 18;
 /** Lettering supports an end anywhere, so the support this far to either side is subtracted. */
@@ -30,11 +30,9 @@ const OVERRUN_START_MM = 1;
 const OVERRUN_END_MM = 8;
 /** The stripe, the panel and the text run within this sine of the card's long edge. */
 const PRINT_DIRECTION_SINE = 0.012;
-const PRINT_DIRECTION_COST_MM = 10;
+const PRINT_DIRECTION_COST_MM = 20;
 /** About half the score of a battery on a plain card. */
-const MIN_ROD_SCORE_MM = 24;
-/** Edge points this close to the card's outline belong to the card. */
-const CARD_OUTLINE_TOLERANCE_MM = 0.5;
+const MIN_ROD_SCORE_MM = 27;
 
 /** A battery's silhouette in card coordinates. The origin of `axis` is its centre. */
 export type Rod = { axis: Axis; lengthMm: number; widthMm: number; scoreMm: number };
@@ -107,10 +105,7 @@ function isPlausibleRod({ axis, lengthMm, widthMm, scoreMm }: Rod): boolean {
 }
 
 /** Returns the best-supported rectangle of a battery's proportions that contains `tapMm`. */
-export function findRod(allEdgePoints: readonly EdgePoint[], tapMm: Point): Rod | null {
-  const edgePoints = allEdgePoints.filter(
-    (point) => Math.abs(getCardEdgeDistanceMm(point)) > CARD_OUTLINE_TOLERANCE_MM,
-  );
+export function findRod(edgePoints: readonly EdgePoint[], tapMm: Point): Rod | null {
   const rods = findRodDirections(edgePoints, tapMm)
     .flatMap((direction) => findRodsAlongAxis(edgePoints, { origin: tapMm, direction }))
     .filter(isPlausibleRod);

@@ -13,7 +13,7 @@ const MIN_FLANK_SUPPORT = 0.4;
 /** The widening rate is taken over this many sections to either side, against noise. */
 const RATE_SPAN = 4;
 /** The tip ends, and the shaft begins, where the width grows by less than this per millimetre. */
-const MAX_SHAFT_RATE = 0.45;
+const MAX_SHAFT_RATE = 0.6;
 /** The flare begins where the widening rate rises again by this much. */
 const FLARE_RATE_RISE = 0.25;
 /** A section this close to the widest may replace it; a narrower one would measure the tip. */

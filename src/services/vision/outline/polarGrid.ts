@@ -1,5 +1,5 @@
 import type { Point } from '../../../utils/geometry';
-import { MIN_PHOTO_DIAMETER_MM } from '../../../utils/measureDiameter';
+
 import { convertFromAxisCoordinates, type Axis } from '../../../utils/vector';
 
 /*
@@ -12,15 +12,16 @@ export const SECTOR_COUNT = 28;
 const SWEEP_DEGREES = 270;
 export const SECTOR_RADIANS = (SWEEP_DEGREES * Math.PI) / 180 / SECTOR_COUNT;
 
-export const INNER_RADIUS_MM = MIN_PHOTO_DIAMETER_MM / 2;
+/** Fits inside the narrowest nipple, and excludes most loops around a highlight. */
+export const INNER_RADIUS_MM = 3;
 /** Reaches the flanks of the widest target, magnified by its height. */
 export const OUTER_RADIUS_MM = 26;
 /** Natural log of the ratio of adjacent radii: one patch cell at a radius of 10 mm. */
 export const RING_LOG_STEP = 0.03;
 export const RING_COUNT = Math.ceil(Math.log(OUTER_RADIUS_MM / INNER_RADIUS_MM) / RING_LOG_STEP);
 
-/** In rings per sector: a segment may turn about 60 degrees from the tangent of its ring. */
-export const MAX_SLOPE = 10;
+/** In rings per sector: a segment may turn about 55 degrees from the tangent of its ring. */
+export const MAX_SLOPE = 8;
 export const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 /** The segments of one sector, indexed by `ring * SLOPE_COUNT + slope + MAX_SLOPE`. */
 export const STATE_COUNT = RING_COUNT * SLOPE_COUNT;

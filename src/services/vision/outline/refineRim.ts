@@ -40,6 +40,8 @@ const MIN_PEAK_WEIGHT = 0.07;
 const ADJACENT_BIN_WEIGHT = 0.7;
 /** A fit that keeps less of the first circle's support has missed an edge too soft to give peaks. */
 const MIN_RETAINED_SUPPORT = 0.75;
+/** Misplaced card corners make a disc oval by up to this, too much for the fit to radial peaks. */
+const OVAL_TOLERANCE_MM = 0.6;
 
 const BIN_COUNT = 2 * Math.round((RIM_BAND_MM + MAX_CENTER_SHIFT_MM) / BAND_STEP_MM) + 1;
 
@@ -86,16 +88,30 @@ function accumulateRadiusVotes(peaks: readonly RadialPeak[], shiftMm: Point): nu
   return votes;
 }
 
-/** A coin's edge and raised rim are concentric, as are a ring's two edges, but a shadow is not. */
-function findOuterCircle(peaks: readonly RadialPeak[], { center, radius }: Circle): Circle {
-  const shifts = createCircleGrid(
-    { center: { x: 0, y: 0 }, radius: MAX_CENTER_SHIFT_MM },
-    Math.round(MAX_CENTER_SHIFT_MM / BAND_STEP_MM),
-  );
+/**
+ * Returns the centre shift that concentrates the votes most. A coin's edge and raised rim are
+ * concentric, as are a ring's two edges, but a shadow is not.
+ */
+function findBestShift(peaks: readonly RadialPeak[], searchArea: Circle, stepMm: number): Point {
+  const shifts = createCircleGrid(searchArea, Math.round(searchArea.radius / stepMm));
   const concentrations = shifts.map((shift) =>
     accumulateRadiusVotes(peaks, shift).reduce((sum, vote) => sum + vote * vote * vote, 0),
   );
-  const bestShift = shifts[findMaximumIndex(concentrations)];
+  return shifts[findMaximumIndex(concentrations)];
+}
+
+function findOuterCircle(peaks: readonly RadialPeak[], { center, radius }: Circle): Circle {
+  const coarseStepMm = 2 * BAND_STEP_MM;
+  const coarseShift = findBestShift(
+    peaks,
+    { center: { x: 0, y: 0 }, radius: MAX_CENTER_SHIFT_MM },
+    coarseStepMm,
+  );
+  const bestShift = findBestShift(
+    peaks,
+    { center: coarseShift, radius: coarseStepMm },
+    BAND_STEP_MM,
+  );
   const votes = accumulateRadiusVotes(peaks, bestShift);
   const minVote = MIN_OUTER_VOTE_SHARE * Math.max(...votes);
   const outerBin = Math.max(...findPeakIndices(votes).filter((bin) => votes[bin] >= minVote));
@@ -127,15 +143,19 @@ export function refineRim(
   candidate: Circle,
 ): Rim | null {
   const nearbyPoints = selectCircleInliers(edgePoints, candidate, RIM_BAND_MM);
-  const hasEveryArc = (circle: Circle): boolean =>
-    getWeakestArcSupport(nearbyPoints, circle) >= COMPLETE_ARC_SUPPORT;
+  const hasEveryArc = (circle: Circle, toleranceMm?: number): boolean =>
+    getWeakestArcSupport(nearbyPoints, circle, toleranceMm) >= COMPLETE_ARC_SUPPORT;
   const { circle, inlierShare } = fitRadialPeaks(sampleBand, candidate);
 
   const support = circle ? getCircleSupport(nearbyPoints, circle) : 0;
   const hasLostEdge = support < MIN_RETAINED_SUPPORT * getCircleSupport(nearbyPoints, candidate);
   if (hasLostEdge && hasEveryArc(candidate)) return { ...candidate, isComplete: true };
-  if (!circle) return null;
+  if (circle && (inlierShare >= COMPLETE_INLIER_SHARE || hasEveryArc(circle)))
+    return { ...circle, isComplete: true };
+  if (circle && inlierShare >= MIN_INLIER_SHARE) return { ...circle, isComplete: false };
 
-  const isComplete = inlierShare >= COMPLETE_INLIER_SHARE || hasEveryArc(circle);
-  return isComplete || inlierShare >= MIN_INLIER_SHARE ? { ...circle, isComplete } : null;
+  const looseFit = fitCircle(selectCircleInliers(nearbyPoints, candidate, OVAL_TOLERANCE_MM));
+  return looseFit && hasEveryArc(looseFit, OVAL_TOLERANCE_MM)
+    ? { ...looseFit, isComplete: false }
+    : null;
 }

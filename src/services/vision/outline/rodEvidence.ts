@@ -8,8 +8,8 @@ export const MAX_ROD_LENGTH_MM = 60;
 /** Rows are 1 mm apart along the axis, and extend 10 mm past the farthest possible end. */
 const TAP_ROW = MAX_ROD_LENGTH_MM + 10;
 const ROW_COUNT = 2 * TAP_ROW + 1;
-/** A side's edge points run within about 9 degrees of the axis. */
-const MAX_SIDE_SINE = 0.15;
+/** A side's edge points run within about 12 degrees of the axis. */
+const MAX_SIDE_SINE = 0.2;
 /** An end's edge points run within about 40 degrees of the perpendicular: perspective curves it. */
 const MIN_END_SINE = 0.75;
 /** An end's arc deviates by up to this many rows from a straight line. */

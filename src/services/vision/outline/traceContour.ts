@@ -24,6 +24,10 @@ const MAX_CONVEX_TURN_RADIANS = 0.75;
 /** Only absorbs quantisation, so that the contour cannot follow the areola or print outwards. */
 const MAX_CONCAVE_TURN_RADIANS = 0.1;
 
+/** A path that trails the best by this many clear segments does not recover. */
+const BEAM_WIDTH = 4;
+const UNREACHABLE_SCORE = -Infinity;
+
 /** An open polyline from one side of the base, round the tip, to the other, in card coordinates. */
 export type Contour = {
   points: Point[];
@@ -40,44 +44,52 @@ const TRANSITIONS = SLOPE_ANGLES.map((angle) =>
   }),
 );
 
-/** Viterbi pass. Returns the final scores, and per segment the slope index of its predecessor. */
+/** Returns the rings at which a path ends with a score within `BEAM_WIDTH` of the best. */
+function selectBeamRings(scores: Float32Array): number[] {
+  const ringScores = Array.from(
+    { length: RING_COUNT },
+    (_, ring) => scores[findMaximumIndex(scores, ring * SLOPE_COUNT, (ring + 1) * SLOPE_COUNT)],
+  );
+  const minScore = Math.max(...ringScores) - BEAM_WIDTH;
+  return ringScores.map((_, ring) => ring).filter((ring) => ringScores[ring] >= minScore);
+}
+
+/** Viterbi beam search. Returns the final scores, and per segment its predecessor's slope index. */
 function scorePaths(supports: Float32Array): { scores: Float32Array; predecessors: Uint8Array } {
   const predecessors = new Uint8Array(supports.length);
   const enclosedSupports = new Float32Array(RING_COUNT);
   const previousScores = new Float32Array(STATE_COUNT);
   const scores = new Float32Array(STATE_COUNT);
-  const unreachable = -Infinity;
+
+  function extendPaths(sector: number, startRing: number): void {
+    const previousStart = startRing * SLOPE_COUNT;
+    const maxSlope = Math.min(MAX_SLOPE, RING_COUNT - 1 - startRing);
+    for (let slope = Math.max(-MAX_SLOPE, -startRing); slope <= maxSlope; slope++) {
+      const transitions = TRANSITIONS[slope + MAX_SLOPE];
+      let bestScore = UNREACHABLE_SCORE;
+      let bestSlopeIndex = 0;
+      for (let index = 0, count = transitions.length; index < count; index++) {
+        const { slopeIndex, cost } = transitions[index];
+        const score = previousScores[previousStart + slopeIndex] - cost;
+        if (score > bestScore) {
+          bestScore = score;
+          bestSlopeIndex = slopeIndex;
+        }
+      }
+      const state = (startRing + slope) * SLOPE_COUNT + slope + MAX_SLOPE;
+      const segment = sector * STATE_COUNT + state;
+      const middleRing = startRing + slope / 2;
+      const enclosedCost = ENCLOSED_EDGE_COST * enclosedSupports[(middleRing + 0.5) | 0];
+      scores[state] = bestScore + supports[segment] + GAIN_PER_RING * middleRing - enclosedCost;
+      predecessors[segment] = bestSlopeIndex;
+    }
+  }
+
   for (let sector = 0; sector < SECTOR_COUNT; sector++) {
     previousScores.set(scores);
-    scores.fill(unreachable);
+    scores.fill(UNREACHABLE_SCORE);
     writeEnclosedSupports(supports, sector, enclosedSupports);
-    for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope++) {
-      const transitions = TRANSITIONS[slope + MAX_SLOPE];
-      const transitionCount = transitions.length;
-      const endRing = RING_COUNT + Math.min(0, slope);
-      for (let ring = Math.max(0, slope); ring < endRing; ring++) {
-        const previousStart = (ring - slope) * SLOPE_COUNT;
-        let bestScore = unreachable;
-        let bestSlopeIndex = 0;
-        for (let index = 0; index < transitionCount; index++) {
-          const { slopeIndex, cost } = transitions[index];
-          const score = previousScores[previousStart + slopeIndex] - cost;
-          if (score > bestScore) {
-            bestScore = score;
-            bestSlopeIndex = slopeIndex;
-          }
-        }
-        const state = ring * SLOPE_COUNT + slope + MAX_SLOPE;
-        const segment = sector * STATE_COUNT + state;
-        const middleRing = ring - slope / 2;
-        scores[state] =
-          bestScore +
-          supports[segment] +
-          GAIN_PER_RING * middleRing -
-          ENCLOSED_EDGE_COST * enclosedSupports[(middleRing + 0.5) | 0];
-        predecessors[segment] = bestSlopeIndex;
-      }
-    }
+    for (const startRing of selectBeamRings(previousScores)) extendPaths(sector, startRing);
   }
   return { scores, predecessors };
 }
