@@ -1,11 +1,16 @@
-import { getCardEdgeDistanceMm, type CardCalibration } from '../../utils/cardCalibration';
+import {
+  CARD_SIZE_MM,
+  getCardEdgeDistanceMm,
+  type CardCalibration,
+} from '../../utils/cardCalibration';
+import { estimatePixelsPerMm } from '../../utils/cardScale';
 import type { RgbaImage } from '../../utils/frame';
-import type { Line, Point } from '../../utils/geometry';
+import { createRectangle, mapQuad, type Line, type Point } from '../../utils/geometry';
 import { applyHomography, type Homography } from '../../utils/homography';
 import { measureDiameter, type Outline } from '../../utils/measureDiameter';
 import { separateCardOutline, type SceneEdges } from './outline/cardOutline';
 import { createBandSampler, type BandSampler } from './outline/contrastBand';
-import { findEdgePoints } from './outline/edgePoints';
+import { clearEdgePoints, findEdgePoints } from './outline/edgePoints';
 import { findCircle } from './outline/findCircle';
 import { findProtrusion } from './outline/findProtrusion';
 import { findRod } from './outline/findRod';
@@ -19,6 +24,8 @@ import { refineRim, type Rim } from './outline/refineRim';
 
 /** The top of a tall target can appear this far past the card's edge. */
 const MAX_TAP_OVERHANG_MM = 12;
+/** A coarser frame cannot resolve the millimetre that separates two sizes. */
+const MIN_PIXELS_PER_MM = 1;
 
 type Scene = SceneEdges & {
   calibration: CardCalibration;
@@ -74,19 +81,25 @@ export function detectOutline(
   const tapMm = applyHomography(imageToCard, tap);
   if (!(getCardEdgeDistanceMm(tapMm) > -MAX_TAP_OVERHANG_MM)) return null;
 
-  const patch = rectifyPatch(image, cardToImage);
+  const projectPoint = (pointMm: Point): Point => applyHomography(cardToImage, pointMm);
+  const pixelsPerMm = estimatePixelsPerMm(mapQuad(createRectangle(CARD_SIZE_MM), projectPoint));
+  if (pixelsPerMm < MIN_PIXELS_PER_MM) return null;
+
+  const patch = rectifyPatch(image, cardToImage, pixelsPerMm);
+  const allEdgePoints = findEdgePoints(patch);
   try {
-    const edges = separateCardOutline(findEdgePoints(patch));
+    const edges = separateCardOutline(allEdgePoints);
     const sampleBand = createBandSampler(image, cardToImage);
     const outlineMm = detectTarget({ calibration, tapMm, patch, sampleBand, ...edges });
     return (
       outlineMm && {
-        points: outlineMm.points.map((point) => applyHomography(cardToImage, point)),
+        points: outlineMm.points.map(projectPoint),
         line: projectLine(cardToImage, outlineMm.line),
         shape: outlineMm.shape,
       }
     );
   } finally {
     patch.fill(0);
+    clearEdgePoints(allEdgePoints);
   }
 }

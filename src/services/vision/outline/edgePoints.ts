@@ -93,3 +93,11 @@ export function findEdgePoints(patch: Patch): EdgePoint[] {
 export function sumEdgeWeightsMm(edgePoints: readonly EdgePoint[]): number {
   return edgePoints.reduce((sum, { weightMm }) => sum + weightMm, 0);
 }
+
+/** Edge points form a line drawing of the photo, so their positions are erased after use. */
+export function clearEdgePoints(edgePoints: readonly EdgePoint[]): void {
+  edgePoints.forEach((point) => {
+    point.x = 0;
+    point.y = 0;
+  });
+}

@@ -18,7 +18,6 @@ const CANDIDATE_COUNT = 3;
 const FIT_TOLERANCES_MM = [0.9, 0.5, 0.3];
 /** The weighted fraction of the circumference that must lie on edges. */
 const MIN_CIRCLE_SUPPORT = 0.38;
-
 /** A larger circle with this share of the best support wins: it is a ring's or a coin's outer edge. */
 const MIN_OUTER_SUPPORT_SHARE = 0.75;
 /** A coin's top face can appear this far past the card's edge. */
@@ -62,6 +61,7 @@ function getLayerPeak(votes: Float32Array, layer: number, tapMm: Point): Candida
       y: tapMm.y + getOffsetMm(Math.floor(index / GRID_SIZE)),
     },
     radius,
+    // Votes grow with the circumference, but scatter more with the radius.
     support: votes[index] / Math.sqrt(radius),
   };
 }

@@ -12,25 +12,24 @@ import { findEntryEdge, isEdgeCovered } from './entryEdge';
 import { isPlausibleContour } from './isPlausibleContour';
 import type { Patch } from './patch';
 import { accumulateSegmentSupports } from './segmentEvidence';
-
 import { learnTargetColor } from './targetColor';
-import { traceContour, type Contour } from './traceContour';
+import { MIN_VISIBLE_SUPPORT, traceContour, type Contour } from './traceContour';
 
 /** Small enough that most of the sample is on the target when the tap is near its edge. */
 const TAP_SAMPLE_RADIUS_MM = 1.5;
 /** Fits inside the narrowest nipple. */
 const POLE_SAMPLE_RADIUS_MM = 4;
 /** Two mean-shift steps with this window move a tap on the edge clear of the grid's inner ring. */
-const SHIFT_RADIUS_MM = 6;
+const SHIFT_RADIUS_MM = 5;
+/** Halfway between the tapped colour and any other. */
+const MAX_START_MISMATCH = 0.5;
 /** The breast overhangs the card by about this much. */
 const MIN_START_INSET_MM = 1;
 /** The contour is traced again from its own centre, so that it does not depend on the tap. */
 const MAX_PASS_COUNT = 3;
 const CONVERGED_SHIFT_MM = 1;
-/** Segments with less support are interpolated rather than seen. */
-const MIN_VISIBLE_SUPPORT = 0.3;
 /** The pole lies this share of the way from the tip to the entry edge, so that it faces the flanks. */
-const POLE_DEPTH_SHARE = 0.6;
+const POLE_DEPTH_SHARE = 0.65;
 /** In widths of the target. From farther back, the flanks near the tip are too steep for the grid. */
 const MAX_POLE_SETBACK = 0.85;
 
@@ -43,7 +42,8 @@ function findStartPoint(patch: Patch, tapMm: Point): Point {
   const shiftPoint = (center: Point): Point => {
     const matches = createCircleGrid({ center, radius: SHIFT_RADIUS_MM }, SHIFT_RADIUS_MM).filter(
       (point) =>
-        getCardEdgeDistanceMm(point) >= MIN_START_INSET_MM && getMismatch(point.x, point.y) < 0.5,
+        getCardEdgeDistanceMm(point) >= MIN_START_INSET_MM &&
+        getMismatch(point.x, point.y) < MAX_START_MISMATCH,
     );
     return getMeanPoint([center, ...matches]);
   };

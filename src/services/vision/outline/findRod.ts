@@ -25,6 +25,8 @@ const END_SCORE_MM = 18;
 const CLUTTER_OFFSET_MM = 4;
 const INNER_CLUTTER_WEIGHT = 0.6;
 const OUTER_CLUTTER_WEIGHT = 0.2;
+/** Without this much support left, a stripe could end anywhere, such as at the tap. */
+const MIN_END_SUPPORT = 0.15;
 /** Sides that go on over this range past an end are printed lines, and count against that end. */
 const OVERRUN_START_MM = 1;
 const OVERRUN_END_MM = 8;
@@ -60,7 +62,7 @@ function findEnd(evidence: RodEvidence, leftBin: number, rightBin: number, sign:
     const overrunMm =
       getSideLengthMm(distanceMm + OVERRUN_END_MM) - getSideLengthMm(distanceMm + OVERRUN_START_MM);
     const scoreMm = sideScoreMm + END_SCORE_MM * endSupport - overrunMm;
-    if (scoreMm > end.scoreMm) {
+    if (endSupport >= MIN_END_SUPPORT && scoreMm > end.scoreMm) {
       end.positionMm = sign * distanceMm;
       end.scoreMm = scoreMm;
     }

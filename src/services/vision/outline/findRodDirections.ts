@@ -1,15 +1,18 @@
 import type { Point } from '../../../utils/geometry';
 import { createDirection } from '../../../utils/vector';
 import type { EdgePoint } from './edgePoints';
+import { PATCH_STEP_MM } from './patch';
 import { findMaximumIndex, findPeakIndices, interpolatePeak } from './peaks';
 
-/** The apparent width of the widest slender battery, an 18650 cell. */
+/** The apparent width of an AA cell seen obliquely from close by. */
 export const MAX_ROD_WIDTH_MM = 18;
-export const OFFSET_STEP_MM = 0.3;
+/** One patch cell, the finest spacing of two edges. */
+export const OFFSET_STEP_MM = PATCH_STEP_MM;
 /** Lines are binned by their signed distance from the tap; this bin passes through the tap. */
 export const TAP_OFFSET_BIN = Math.ceil(MAX_ROD_WIDTH_MM / OFFSET_STEP_MM);
 export const OFFSET_BIN_COUNT = 2 * TAP_OFFSET_BIN + 1;
 
+/** One bin per degree. */
 const ANGLE_COUNT = 180;
 /** An edge point votes this many degrees to either side of its own direction, which is noisy. */
 const VOTE_SPREAD_DEGREES = 4;

@@ -48,7 +48,10 @@ function scoreSymmetry(sections: readonly Section[]): number {
   return FLANK_WEIGHT * Math.log1p(flankLengthMm) - loss / lossWeight;
 }
 
-/** Returns the axis of the solid of revolution whose silhouette is `contour`, pointing at the tip. */
+/**
+ * Returns the axis of the solid of revolution whose silhouette is `contour`, pointing at the tip.
+ * Null when the contour is symmetric about no axis.
+ */
 export function findSymmetryAxis(
   contour: Contour,
   entryEdge: Axis,

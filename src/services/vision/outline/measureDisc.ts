@@ -8,12 +8,12 @@ import { getCellOffset, type Patch } from './patch';
 const DISC_POINT_COUNT = 64;
 /** Smaller discs are print: common coins are at least 16 mm across. */
 const MIN_COIN_RADIUS_MM = 7.5;
-/** Keeps the stroke of a printed ring out of the test for relief. */
-const FACE_MARGIN_MM = 2.6;
+/** Keeps the disc's blurred edge out of the test for relief. */
+const FACE_MARGIN_MM = 1;
 /** About half the stroke width of a coin's lettering. */
 const RELIEF_SCALE_MM = 0.6;
 /** Strong over weak luma gradients of the face. Noise alone gives at most about 2. */
-const MIN_RELIEF_RATIO = 2.4;
+const MIN_RELIEF_RATIO = 2.3;
 /** About 450 samples, so that thin lettering is not missed. */
 const FACE_GRID_STEPS = 12;
 /** Common coins are within 0.5 mm of this, which leaves about 0.1 mm of error in the diameter. */
@@ -23,12 +23,14 @@ const COIN_THICKNESS_MM = 1.85;
 function hasRelief(patch: Patch, { center, radius }: Circle): boolean {
   const getLuma = (x: number, y: number): number => Math.exp(patch[getCellOffset(x, y)]);
   const face = { center, radius: radius - FACE_MARGIN_MM - RELIEF_SCALE_MM };
-  const gradients = createCircleGrid(face, FACE_GRID_STEPS).map(({ x, y }) =>
-    Math.hypot(
-      getLuma(x + RELIEF_SCALE_MM, y) - getLuma(x - RELIEF_SCALE_MM, y),
-      getLuma(x, y + RELIEF_SCALE_MM) - getLuma(x, y - RELIEF_SCALE_MM),
-    ),
-  );
+  const gradients = createCircleGrid(face, FACE_GRID_STEPS).flatMap(({ x, y }) => {
+    const gradientX = getLuma(x + RELIEF_SCALE_MM, y) - getLuma(x - RELIEF_SCALE_MM, y);
+    const gradientY = getLuma(x, y + RELIEF_SCALE_MM) - getLuma(x, y - RELIEF_SCALE_MM);
+    // Mainly radial gradients are left out, because a printed ring has them too.
+    const radial = gradientX * (x - center.x) + gradientY * (y - center.y);
+    const tangential = gradientY * (x - center.x) - gradientX * (y - center.y);
+    return Math.abs(radial) > Math.abs(tangential) ? [] : Math.hypot(gradientX, gradientY);
+  });
   // One level is added for quantisation, the only noise on a perfectly even face.
   return getPercentile(gradients, 0.9) > MIN_RELIEF_RATIO * (getPercentile(gradients, 0.25) + 1);
 }

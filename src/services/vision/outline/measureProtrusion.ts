@@ -6,16 +6,14 @@ import {
   type Axis,
 } from '../../../utils/vector';
 import { cutSections, type Section } from './sections';
-import type { Contour } from './traceContour';
+import { MIN_VISIBLE_SUPPORT, type Contour } from './traceContour';
 
-/** Behind the last section with this support, the flanks have merged into the breast. */
-const MIN_FLANK_SUPPORT = 0.4;
 /** The widening rate is taken over this many sections to either side, against noise. */
 const RATE_SPAN = 4;
 /** The tip ends, and the shaft begins, where the width grows by less than this per millimetre. */
 const MAX_SHAFT_RATE = 0.6;
 /** The flare begins where the widening rate rises again by this much. */
-const FLARE_RATE_RISE = 0.25;
+const FLARE_RATE_RISE = 0.18;
 /** A section this close to the widest may replace it; a narrower one would measure the tip. */
 const MAX_WIDTH_DEFICIT_MM = 0.5;
 /** The outline is closed by a half ellipse that reaches this far behind the last section. */
@@ -28,10 +26,8 @@ const TAP_MARGIN_MM = 1;
 
 /** Returns the sections from the tip to where the flanks vanish or flare into the areola. */
 function selectShaft(allSections: readonly Section[]): Section[] {
-  const sections = allSections.slice(
-    0,
-    allSections.map(({ support }) => support >= MIN_FLANK_SUPPORT).lastIndexOf(true) + 1,
-  );
+  const visibilities = allSections.map(({ support }) => support >= MIN_VISIBLE_SUPPORT);
+  const sections = allSections.slice(0, visibilities.lastIndexOf(true) + 1);
   let minRate = Infinity;
   let minRateIndex = 0;
   for (let index = 1; index < sections.length; index++) {

@@ -6,6 +6,7 @@ import { getBandOffsetMm, type BandSampler } from './contrastBand';
 import type { Rod } from './findRod';
 import { findMaximumIndex } from './peaks';
 
+/** About one per millimetre, so that the median ignores lettering at the side. */
 const PROFILE_COUNT = 40;
 /** Covers the error of a binned side, and stops short of the label's print. */
 const SIDE_BAND_MM = 0.4;

@@ -1,7 +1,7 @@
 import { CARD_SIZE_MM } from '../../../utils/cardCalibration';
 import type { RgbaImage } from '../../../utils/frame';
-import { createRectangle, getSignedArea, type Point } from '../../../utils/geometry';
-import { applyHomography, type Homography } from '../../../utils/homography';
+import type { Point } from '../../../utils/geometry';
+import type { Homography } from '../../../utils/homography';
 
 /** Separates a target's edge from that of a narrow shadow. Final edges come from the frame. */
 export const PATCH_STEP_MM = 0.3;
@@ -29,18 +29,16 @@ export const PATCH_ORIGIN_MM: Point = {
  */
 export type Patch = Float32Array;
 
-function getPixelsPerMm(cardToImage: Homography): number {
-  const cornersMm = createRectangle(CARD_SIZE_MM);
-  const corners = cornersMm.map((corner) => applyHomography(cardToImage, corner));
-  return Math.sqrt(Math.abs(getSignedArea(corners) / getSignedArea(cornersMm)));
-}
-
 /** Each cell is the mean of four frame pixels, so the cost does not depend on the frame's size. */
-export function rectifyPatch({ data, width, height }: RgbaImage, cardToImage: Homography): Patch {
+export function rectifyPatch(
+  { data, width, height }: RgbaImage,
+  cardToImage: Homography,
+  pixelsPerMm: number,
+): Patch {
   const patch = new Float32Array(PATCH_WIDTH * PATCH_HEIGHT * 3);
   const [a, b, c, d, e, f, g, h, i] = cardToImage;
   // Two-point Gauss quadrature samples a cell at 1 / sqrt(12) of its side from the centre.
-  const spreadPx = Math.max(0.5, (getPixelsPerMm(cardToImage) * PATCH_STEP_MM) / Math.sqrt(12));
+  const spreadPx = Math.max(0.5, (pixelsPerMm * PATCH_STEP_MM) / Math.sqrt(12));
   const maxX = width - spreadPx - 0.5;
   const maxY = height - spreadPx - 0.5;
   const rowStride = width * 4;

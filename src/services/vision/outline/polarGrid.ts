@@ -7,6 +7,7 @@ import { convertFromAxisCoordinates, type Axis } from '../../../utils/vector';
  * sector, the ring at which it ends, and its slope: the number of rings that it crosses.
  */
 
+/** A segment is about 1.5 mm long on a typical target. */
 export const SECTOR_COUNT = 28;
 /** The sweep is centred on the tip. The gap faces the base, which has no reliable edge. */
 const SWEEP_DEGREES = 270;

@@ -3,6 +3,7 @@ import { convertToAxisCoordinates, type Axis } from '../../../utils/vector';
 import { findMaximumIndex } from './peaks';
 import type { Contour } from './traceContour';
 
+/** Finer than the spacing of the contour's points. */
 export const SECTION_STEP_MM = 0.25;
 
 /** A chord of the contour across an axis, in axis coordinates. */

@@ -28,6 +28,9 @@ const MAX_CONCAVE_TURN_RADIANS = 0.1;
 const BEAM_WIDTH = 4;
 const UNREACHABLE_SCORE = -Infinity;
 
+/** A segment with less support is interpolated rather than seen. */
+export const MIN_VISIBLE_SUPPORT = 0.3;
+
 /** An open polyline from one side of the base, round the tip, to the other, in card coordinates. */
 export type Contour = {
   points: Point[];
