@@ -17,9 +17,9 @@ import { findMaximumIndex, findPeakIndices } from './peaks';
 /** About one ray per millimetre of a coin's edge. */
 const RAY_COUNT = 64;
 /** Reaches a coin's edge from a first circle that lies on its shadow or inside its raised rim. */
-export const RIM_BAND_MM = 1.8;
+export const RIM_BAND_MM = 2.2;
 /** A first circle that partly follows the shadow is off centre by up to this. */
-const MAX_CENTER_SHIFT_MM = 1;
+const MAX_CENTER_SHIFT_MM = 1.4;
 /** A peak's prominence is taken against the contrast this many columns away, past the edge's blur. */
 const PROMINENCE_SPAN = 3;
 /** Prominence of about this many levels is noise. */

@@ -1,5 +1,5 @@
 import { fitCircle, type Circle } from '../../../utils/circle';
-import { getCircleSupport, getWeakestArcSupport, selectCircleInliers } from './circleSupport';
+import { getWeakestArcSupport, selectCircleInliers } from './circleSupport';
 import type { BandSampler } from './contrastBand';
 import type { EdgePoint } from './edgePoints';
 import { fitRadialPeaks, RIM_BAND_MM } from './fitRadialPeaks';
@@ -9,10 +9,11 @@ const MIN_INLIER_SHARE = 0.68;
 /** Either of these proves a full circle. A hemispherical tip reaches about 0.75 and 0.3. */
 const COMPLETE_INLIER_SHARE = 0.87;
 const COMPLETE_ARC_SUPPORT = 0.42;
-/** A fit that keeps less of the first circle's support has missed an edge too soft to give peaks. */
-const MIN_RETAINED_SUPPORT = 0.75;
-/** Misplaced card corners make a disc oval by up to this, too much for the fit to radial peaks. */
+/** Covers an edge too soft to give radial peaks, and a disc that misplaced corners make oval. */
 const OVAL_TOLERANCE_MM = 0.6;
+/** A fit this far inside a circle with this support has taken a coin's raised rim for its soft edge. */
+const MIN_RIM_WIDTH_MM = 0.3;
+const OUTER_EDGE_ARC_SUPPORT = 0.55;
 /** Lettering and skin texture form rough circles up to this size, so a smaller disc must be exact. */
 const MAX_LETTER_RADIUS_MM = 5;
 
@@ -32,11 +33,11 @@ export function refineRim(
   const isExact = inlierShare >= COMPLETE_INLIER_SHARE;
   if (candidate.radius < MAX_LETTER_RADIUS_MM && !isExact) return null;
 
-  const support = circle ? getCircleSupport(nearbyPoints, circle) : 0;
-  const hasLostEdge = support < MIN_RETAINED_SUPPORT * getCircleSupport(nearbyPoints, candidate);
-  if (hasLostEdge && hasEveryArc(candidate)) return { ...candidate, isComplete: true };
   if (circle && (isExact || hasEveryArc(circle))) {
-    return { ...circle, isComplete: true };
+    const isInnerRim =
+      candidate.radius - circle.radius > MIN_RIM_WIDTH_MM &&
+      getWeakestArcSupport(nearbyPoints, candidate) >= OUTER_EDGE_ARC_SUPPORT;
+    return { ...(isInnerRim ? candidate : circle), isComplete: true };
   }
   if (circle && inlierShare >= MIN_INLIER_SHARE) return { ...circle, isComplete: false };
 
