@@ -31,7 +31,6 @@ type Scene = SceneEdges & {
   calibration: CardCalibration;
   tapMm: Point;
   patch: Patch;
-
   sampleBand: BandSampler;
 };
 
