@@ -15,7 +15,7 @@ export type PhotoQuality = {
 };
 
 // docs/accuracy.md tabulates the measurement error on both sides of these limits.
-const MIN_BRIGHTNESS = 30;
+const MIN_BRIGHTNESS = 50;
 const MAX_EDGE_WIDTH_MM = 1.5;
 const MAX_TILT_DEGREES = 25;
 
