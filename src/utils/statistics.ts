@@ -7,3 +7,7 @@ export function getPercentile(values: ArrayLike<number>, fraction: number): numb
 export function getMedian(values: ArrayLike<number>): number {
   return getPercentile(values, 0.5);
 }
+
+export function getMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}

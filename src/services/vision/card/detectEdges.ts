@@ -1,5 +1,5 @@
 import type { FrameGeometry } from '../../../utils/frame';
-import { interpolatePeak } from '../outline/peaks';
+import { interpolatePeak } from '../peaks';
 import { BRIGHTNESS_DISCOUNT } from './frameSampler';
 import { CHANNEL_BITS, type ReducedImage } from './reduceImage';
 

@@ -1,7 +1,7 @@
 import { CARD_CORNER_RADIUS_MM } from '../../../utils/cardCalibration';
 import type { Point } from '../../../utils/geometry';
 import { applyHomography } from '../../../utils/homography';
-import { interpolatePeak } from '../outline/peaks';
+import { interpolatePeak } from '../peaks';
 import { sampleRgb } from '../sampling';
 import type { CardSide } from './cardShape';
 import { getSquaredContrast, type FrameSampler } from './frameSampler';

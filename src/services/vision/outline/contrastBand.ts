@@ -2,8 +2,8 @@ import type { RgbaImage } from '../../../utils/frame';
 import type { Point } from '../../../utils/geometry';
 import { applyHomography, type Homography } from '../../../utils/homography';
 import { convertFromAxisCoordinates, translatePoint, type Axis } from '../../../utils/vector';
+import { interpolatePeak } from '../peaks';
 import { sampleRgb } from '../sampling';
-import { interpolatePeak } from './peaks';
 
 /** About one pixel of a typical frame. */
 export const BAND_STEP_MM = 0.1;

@@ -1,6 +1,6 @@
 import type { Point } from '../../../utils/geometry';
+import { interpolatePeak } from '../peaks';
 import { PATCH_HEIGHT, PATCH_ORIGIN_MM, PATCH_STEP_MM, PATCH_WIDTH, type Patch } from './patch';
-import { interpolatePeak } from './peaks';
 
 /** Weaker steps are mostly sensor noise. */
 const MIN_EDGE_CONTRAST = 0.05;

@@ -1,9 +1,9 @@
 import { CARD_SIZE_MM } from '../../../utils/cardCalibration';
 import { createCircleGrid } from '../../../utils/circle';
 import { getDistance, type Point } from '../../../utils/geometry';
+import { getMean } from '../../../utils/statistics';
 import { convertToAxisCoordinates, translatePoint, type Axis } from '../../../utils/vector';
 import { sumEdgeWeightsMm, type EdgePoint } from './edgePoints';
-import { getMean } from './mean';
 import type { ColorMismatch } from './targetColor';
 
 /** Per millimetre, in units of colour mismatch: of two edges that skin reaches, the nearer wins. */

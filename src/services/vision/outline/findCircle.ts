@@ -2,9 +2,9 @@ import { getCardEdgeDistanceMm } from '../../../utils/cardCalibration';
 import { fitCircle, type Circle } from '../../../utils/circle';
 import { getDistance, type Point } from '../../../utils/geometry';
 import { MAX_PHOTO_DIAMETER_MM, MIN_PHOTO_DIAMETER_MM } from '../../../utils/measureDiameter';
+import { findMaximumIndex } from '../peaks';
 import { getCircleSupport, selectCircleInliers } from './circleSupport';
 import type { EdgePoint } from './edgePoints';
-import { findMaximumIndex } from './peaks';
 
 const MIN_RADIUS_MM = MIN_PHOTO_DIAMETER_MM / 2;
 const MAX_RADIUS_MM = MAX_PHOTO_DIAMETER_MM / 2;

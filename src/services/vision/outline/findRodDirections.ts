@@ -1,8 +1,8 @@
 import type { Point } from '../../../utils/geometry';
 import { createDirection } from '../../../utils/vector';
+import { findMaximumIndex, findPeakIndices, interpolatePeak } from '../peaks';
 import type { EdgePoint } from './edgePoints';
 import { PATCH_STEP_MM } from './patch';
-import { findMaximumIndex, findPeakIndices, interpolatePeak } from './peaks';
 
 /** The apparent width of an AA cell seen obliquely from close by. */
 export const MAX_ROD_WIDTH_MM = 18;

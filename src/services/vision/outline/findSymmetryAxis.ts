@@ -5,7 +5,7 @@ import {
   getMeanPoint,
   type Axis,
 } from '../../../utils/vector';
-import { findMaximumIndex } from './peaks';
+import { findMaximumIndex } from '../peaks';
 import { cutSections, SECTION_STEP_MM, type Section } from './sections';
 import type { Contour } from './traceContour';
 

@@ -5,6 +5,7 @@ import {
   type Circle,
 } from '../../../utils/circle';
 import { getDistance, type Point } from '../../../utils/geometry';
+import { findMaximumIndex, findPeakIndices } from '../peaks';
 import {
   BAND_STEP_MM,
   getBandOffsetMm,
@@ -12,7 +13,6 @@ import {
   type BandSampler,
   type ContrastBand,
 } from './contrastBand';
-import { findMaximumIndex, findPeakIndices } from './peaks';
 
 /** About one ray per millimetre of a coin's edge. */
 const RAY_COUNT = 64;

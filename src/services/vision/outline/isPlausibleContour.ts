@@ -1,6 +1,5 @@
-import { getPercentile } from '../../../utils/statistics';
+import { getPercentile, getMean } from '../../../utils/statistics';
 import { convertToAxisCoordinates, type Axis } from '../../../utils/vector';
-import { getMean } from './mean';
 import type { Contour } from './traceContour';
 
 /** The range of the tip's distance from the entry edge. A longer target is a battery or print. */

@@ -2,9 +2,9 @@ import { createRectangle, type Point } from '../../../utils/geometry';
 import type { Outline } from '../../../utils/measureDiameter';
 import { getMedian } from '../../../utils/statistics';
 import { convertFromAxisCoordinates, getPerpendicular } from '../../../utils/vector';
+import { findMaximumIndex } from '../peaks';
 import { getBandOffsetMm, type BandSampler } from './contrastBand';
 import type { Rod } from './findRod';
-import { findMaximumIndex } from './peaks';
 
 /** About one per millimetre, so that the median ignores lettering at the side. */
 const PROFILE_COUNT = 40;

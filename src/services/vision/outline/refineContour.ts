@@ -1,7 +1,7 @@
 import { resamplePolyline, smoothPolyline } from '../../../utils/polyline';
 import { getDirection, getPerpendicular } from '../../../utils/vector';
+import { findMaximumIndex } from '../peaks';
 import { getBandPoint, type BandSampler, type ContrastBand } from './contrastBand';
-import { findMaximumIndex } from './peaks';
 import type { Contour } from './traceContour';
 
 /** About two points per millimetre of a typical contour. */

@@ -1,7 +1,7 @@
 import type { Axis } from '../../../utils/vector';
+import { findPeakIndices } from '../peaks';
 import type { EdgePoint } from './edgePoints';
 import { OFFSET_BIN_COUNT, OFFSET_STEP_MM, TAP_OFFSET_BIN } from './findRodDirections';
-import { findPeakIndices } from './peaks';
 
 /** The apparent length of an AA cell seen from close by. */
 export const MAX_ROD_LENGTH_MM = 60;

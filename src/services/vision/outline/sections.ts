@@ -1,6 +1,6 @@
 import { getDistance, type Point } from '../../../utils/geometry';
 import { convertToAxisCoordinates, type Axis } from '../../../utils/vector';
-import { findMaximumIndex } from './peaks';
+import { findMaximumIndex } from '../peaks';
 import type { Contour } from './traceContour';
 
 /** Finer than the spacing of the contour's points. */

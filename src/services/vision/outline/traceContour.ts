@@ -1,6 +1,6 @@
 import type { Point } from '../../../utils/geometry';
 import type { Axis } from '../../../utils/vector';
-import { findMaximumIndex } from './peaks';
+import { findMaximumIndex } from '../peaks';
 import {
   getGridPoint,
   MAX_SLOPE,
