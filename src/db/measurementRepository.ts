@@ -29,8 +29,7 @@ export type MeasurementRepository = {
 
 type StoredValue = { document: MeasurementDocument; malformedText: string | null };
 
-async function readStoredValue(store: KeyValueStore): Promise<StoredValue> {
-  const text = await store.get(MEASUREMENTS_KEY);
+function parseStoredValue(text: string | null): StoredValue {
   const value = parseJsonObject(text ?? '');
   if (typeof value?.version === 'number' && value.version > FORMAT_VERSION) {
     throw new Error(`Stored format version ${value.version} is newer than ${FORMAT_VERSION}.`);
@@ -56,12 +55,20 @@ async function appendBackup(store: KeyValueStore, malformedText: string): Promis
   await store.set(BACKUP_KEY, text);
 }
 
+/** Creation times of the records that have passed validation. Records are never mutated. */
+const creationTimesMs = new WeakMap<object, number>();
+
+function validateRecord(record: unknown): record is Measurement {
+  if (creationTimesMs.has(record as object)) return true;
+  if (!isMeasurement(record)) return false;
+  creationTimesMs.set(record, Date.parse(record.createdAt));
+  return true;
+}
+
 function selectMeasurements(records: unknown[]): Measurement[] {
   return records
-    .filter(isMeasurement)
-    .map((measurement) => ({ measurement, timeMs: Date.parse(measurement.createdAt) }))
-    .sort((a, b) => b.timeMs - a.timeMs)
-    .map(({ measurement }) => measurement);
+    .filter(validateRecord)
+    .sort((a, b) => creationTimesMs.get(b)! - creationTimesMs.get(a)!);
 }
 
 function hasId(record: unknown, id: string): record is Measurement {
@@ -80,16 +87,26 @@ function upsertRecord(records: unknown[], measurement: Measurement): unknown[] {
 
 export function createMeasurementRepository(store: KeyValueStore): MeasurementRepository {
   const mutex = new Mutex();
+  let cache: { text: string | null; value: StoredValue } | undefined;
+
+  /** Always reads the store, but parses only a text that differs from the last one seen. */
+  async function readStoredValue(): Promise<StoredValue> {
+    const text = await store.get(MEASUREMENTS_KEY);
+    if (cache?.text !== text) cache = { text, value: parseStoredValue(text) };
+    return cache.value;
+  }
 
   function mutateRecords(mutate: (records: unknown[]) => unknown[]): Promise<Measurement[]> {
     return mutex.runExclusive(async () => {
-      const { document, malformedText } = await readStoredValue(store);
+      const { document, malformedText } = await readStoredValue();
       const records = mutate(document.records);
-      const text = JSON.stringify({ ...document, records });
+      const updated = { ...document, records };
+      const text = JSON.stringify(updated);
       // A deletion is exempt, because it is the way back under the limit.
       if (records.length >= document.records.length) assertWithinLimit(text);
       if (malformedText) await appendBackup(store, malformedText);
       await store.set(MEASUREMENTS_KEY, text);
+      cache = { text, value: { document: updated, malformedText: null } };
       return selectMeasurements(records);
     });
   }
@@ -97,7 +114,7 @@ export function createMeasurementRepository(store: KeyValueStore): MeasurementRe
   return {
     listMeasurements: () =>
       mutex.runExclusive(async () =>
-        selectMeasurements((await readStoredValue(store)).document.records),
+        selectMeasurements((await readStoredValue()).document.records),
       ),
     upsertMeasurements: (measurements) =>
       mutateRecords((records) => measurements.reduce(upsertRecord, records)),

@@ -1,4 +1,4 @@
-import { Gesture, State, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getDistance, interpolatePoint, type Point, type Size } from '../utils/geometry';
@@ -33,10 +33,11 @@ export function useEditorGesture(
   frameSize: Size,
   viewport: Size,
   { onSelect, onMove, onTap }: EditorCallbacks,
-): ComposedGesture {
+): PanGesture {
   const grab = useSharedValue<Grab | null>(null);
   const pendingTap = useSharedValue<{ framePosition: Point; pagePosition: Point } | null>(null);
-  const pinchCenter = useSharedValue({ x: 0, y: 0 });
+  /** Distance between the first two fingers at their last move; 0 after a finger is added. */
+  const pinchSpan = useSharedValue(0);
 
   function setPoint(index: number, position: Point): void {
     'worklet';
@@ -68,53 +69,56 @@ export function useEditorGesture(
     loupe.set(null);
   }
 
-  const pan = Gesture.Pan()
-    .minDistance(DRAG_SLOP)
-    .averageTouches(true)
-    .onBegin(({ x, y, absoluteX, absoluteY }) => {
-      const touch = { x, y };
-      const handles = points.get().map((point) => convertFrameToView(point, transform.get()));
-      const index = findHandleIndex(handles, touch);
-      const framePosition = convertViewToFrame(touch, transform.get());
-      if (index >= 0) {
-        grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
-        loupe.set({ index, finger: touch });
-        scheduleOnRN(onSelect, index);
-      } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
-        pendingTap.set({ framePosition, pagePosition: { x: absoluteX, y: absoluteY } });
-      }
-    })
-    .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches === 1) return;
-      // The first finger of a pinch is neither a drag nor a tap.
-      releaseHandle(false);
-      pendingTap.set(null);
-    })
-    .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
-      if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
-      if (grab.get()) dragHandle({ x, y });
-      else transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
-    })
-    .onEnd((event, isSuccess) => {
-      dragHandle(event);
-      releaseHandle(isSuccess);
-    })
-    .onFinalize(({ state }) => {
-      releaseHandle(false);
-      const tap = pendingTap.get();
-      pendingTap.set(null);
-      if (tap && onTap && state !== CANCELLED)
-        scheduleOnRN(onTap, tap.framePosition, tap.pagePosition);
-    });
-
-  // The event's own focal point is relative to the page on the web and to the view on a phone.
-  const pinch = Gesture.Pinch()
-    .onTouchesMove(({ allTouches: [first, second] }) => {
-      if (second) pinchCenter.set(interpolatePoint(first, second, 0.5));
-    })
-    .onChange(({ scaleChange }) => {
-      transform.set(zoomView(transform.get(), scaleChange, pinchCenter.get(), frameSize, viewport));
-    });
-
-  return Gesture.Simultaneous(pan, pinch);
+  return (
+    Gesture.Pan()
+      .minDistance(DRAG_SLOP)
+      .averageTouches(true)
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+        const touch = { x, y };
+        const handles = points.get().map((point) => convertFrameToView(point, transform.get()));
+        const index = findHandleIndex(handles, touch);
+        const framePosition = convertViewToFrame(touch, transform.get());
+        if (index >= 0) {
+          grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
+          loupe.set({ index, finger: touch });
+          scheduleOnRN(onSelect, index);
+        } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
+          pendingTap.set({ framePosition, pagePosition: { x: absoluteX, y: absoluteY } });
+        }
+      })
+      .onTouchesDown(({ numberOfTouches }) => {
+        if (numberOfTouches === 1) return;
+        // The first finger of a pinch is neither a drag nor a tap.
+        releaseHandle(false);
+        pendingTap.set(null);
+        pinchSpan.set(0);
+      })
+      // Gesture.Pinch would map every touch a second time, and its focal point is relative to the
+      // page on the web but to the view on a phone.
+      .onTouchesMove(({ allTouches }) => {
+        if (allTouches.length !== 2) return;
+        const span = getDistance(allTouches[0], allTouches[1]);
+        const center = interpolatePoint(allTouches[0], allTouches[1], 0.5);
+        const factor = pinchSpan.get() > 0 ? span / pinchSpan.get() : 1;
+        pinchSpan.set(span);
+        transform.set(zoomView(transform.get(), factor, center, frameSize, viewport));
+      })
+      .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
+        if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
+        if (grab.get()) dragHandle({ x, y });
+        else
+          transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
+      })
+      .onEnd((event, isSuccess) => {
+        dragHandle(event);
+        releaseHandle(isSuccess);
+      })
+      .onFinalize(({ state }) => {
+        releaseHandle(false);
+        const tap = pendingTap.get();
+        pendingTap.set(null);
+        if (tap && onTap && state !== CANCELLED)
+          scheduleOnRN(onTap, tap.framePosition, tap.pagePosition);
+      })
+  );
 }

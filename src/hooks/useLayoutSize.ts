@@ -8,7 +8,8 @@ export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => voi
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
-    if (width > 0 && height > 0) setSize({ width, height });
+    const isChanged = width !== size?.width || height !== size.height;
+    if (isChanged && width > 0 && height > 0) setSize({ width, height });
   }
 
   return [size, handleLayout];

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { formatDiameter, formatTimestamp, SIDE_LABELS } from '../../utils/formatting';
 import type { Measurement } from '../../utils/measurement';
 import { getTableCoverage } from '../../utils/sizing';
@@ -45,8 +44,7 @@ function RowContent({ measurement }: { measurement: Measurement }): ReactNode {
   );
 }
 
-/** Every write parses all records anew, so rows are compared by value. */
-export const SavedResultRow = memo(RowContent, (a, b) => shallow(a.measurement, b.measurement));
+export const SavedResultRow = memo(RowContent);
 
 const styles = StyleSheet.create({
   row: {
