@@ -68,7 +68,6 @@ export function PhotoViewport(props: PhotoViewportProps): ReactNode {
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      {' '}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <TransformedPhoto frame={frame} transform={transform} testID="photo" />

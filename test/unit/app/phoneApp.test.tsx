@@ -26,6 +26,11 @@ function captureListeners(emitter) {
 const pressButton = (name) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+const layOutStage = () =>
+  fireEvent(screen.getByTestId('stage'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 520 } },
+  });
+
 async function renderApp(overrides = {}) {
   const session = createTrackingSession(image);
   const Preview = jest.fn(function TestPreview({ onReady }) {
@@ -46,7 +51,8 @@ async function renderApp(overrides = {}) {
   AppState.currentState = 'active';
   const emitAppState = captureListeners(AppState);
   const emitHardwareBack = captureListeners(BackHandler);
-  render(<App dependencies={dependencies} />);
+  // A phone throws on a string outside <Text>, which a browser renders silently.
+  render(<App dependencies={dependencies} />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findByText('Saved sizes', {}, { timeout: 30_000 });
   return { ...dependencies, session, emitAppState, emitHardwareBack };
 }
@@ -54,9 +60,7 @@ async function renderApp(overrides = {}) {
 async function openCapture() {
   const app = await renderApp();
   await pressButton('Measure Left');
-  fireEvent(screen.getByTestId('stage'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 520 } },
-  });
+  layOutStage();
   return app;
 }
 
@@ -64,6 +68,7 @@ async function openCheckCard() {
   const app = await openCapture();
   await pressButton('Take photo');
   expect(screen.getByText('Check Card')).toBeOnTheScreen();
+  layOutStage();
   return app;
 }
 
@@ -89,6 +94,7 @@ test('acceptance check 10: the system share sheet receives text only', async () 
 test('hardware back keeps the frame from Mark Diameter and releases it from Check Card', async () => {
   const { session, emitHardwareBack, setScreenProtection } = await openCheckCard();
   await pressButton('Next');
+  layOutStage();
   await act(async () => emitHardwareBack());
   expect(screen.getByText('Check Card')).toBeOnTheScreen();
   expect(session.countLiveFrames()).toBe(1);
@@ -133,6 +139,7 @@ test('an inactive app is covered, and an expired frame is released before the co
 test('permission is checked again on foreground in the middle of the flow', async () => {
   const { session, camera, emitAppState } = await openCheckCard();
   await pressButton('Next');
+  layOutStage();
   await act(async () => emitAppState('background'));
   camera.getPermission.mockResolvedValue('denied');
   await act(async () => emitAppState('active'));
@@ -150,9 +157,7 @@ test('a failed capture shows a message, and Retry restarts the camera with the t
   expect(screen.getByText("Couldn't take the photo")).toBeOnTheScreen();
   camera.Preview.mockClear();
   await pressButton('Retry');
-  fireEvent(screen.getByTestId('stage'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 520 } },
-  });
+  layOutStage();
   expect(camera.Preview.mock.lastCall[0].isTorchOn).toBe(true);
   await pressButton('Take photo');
   expect(screen.getByText('Check Card')).toBeOnTheScreen();
