@@ -45,6 +45,14 @@ module.exports = defineConfig([
         },
       ],
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement:not([openingElement.name.name="AppText"]) > JSXExpressionContainer > Literal',
+          message: 'A phone rejects text outside <AppText>, which a browser renders silently.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...NETWORK_GLOBALS.map((name) => ({ name, message: 'The app makes no network call.' })),

@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 
   return (
     <Screen isScrollable={false} footer={footer}>
-      <SavedResultList header={header} />{' '}
+      <SavedResultList header={header} />
     </Screen>
   );
 }

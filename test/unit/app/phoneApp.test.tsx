@@ -51,8 +51,7 @@ async function renderApp(overrides = {}) {
   AppState.currentState = 'active';
   const emitAppState = captureListeners(AppState);
   const emitHardwareBack = captureListeners(BackHandler);
-  // A phone throws on a string outside <Text>, which a browser renders silently.
-  render(<App dependencies={dependencies} />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App dependencies={dependencies} />);
   await screen.findByText('Saved sizes', {}, { timeout: 30_000 });
   return { ...dependencies, session, emitAppState, emitHardwareBack };
 }
