@@ -69,56 +69,61 @@ export function useEditorGesture(
     loupe.set(null);
   }
 
-  return (
-    Gesture.Pan()
-      .minDistance(DRAG_SLOP)
-      .averageTouches(true)
-      .onBegin(({ x, y, absoluteX, absoluteY }) => {
-        const touch = { x, y };
-        const handles = points.get().map((point) => convertFrameToView(point, transform.get()));
-        const index = findHandleIndex(handles, touch);
-        const framePosition = convertViewToFrame(touch, transform.get());
-        if (index >= 0) {
-          grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
-          loupe.set({ index, finger: touch });
-          scheduleOnRN(onSelect, index);
-        } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
-          pendingTap.set({ framePosition, pagePosition: { x: absoluteX, y: absoluteY } });
-        }
-      })
-      .onTouchesDown(({ numberOfTouches }) => {
-        if (numberOfTouches === 1) return;
-        // The first finger of a pinch is neither a drag nor a tap.
-        releaseHandle(false);
-        pendingTap.set(null);
-        pinchSpan.set(0);
-      })
-      // Gesture.Pinch would map every touch a second time, and its focal point is relative to the
-      // page on the web but to the view on a phone.
-      .onTouchesMove(({ allTouches }) => {
-        if (allTouches.length !== 2) return;
-        const span = getDistance(allTouches[0], allTouches[1]);
-        const center = interpolatePoint(allTouches[0], allTouches[1], 0.5);
-        const factor = pinchSpan.get() > 0 ? span / pinchSpan.get() : 1;
-        pinchSpan.set(span);
-        transform.set(zoomView(transform.get(), factor, center, frameSize, viewport));
-      })
-      .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
-        if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
-        if (grab.get()) dragHandle({ x, y });
-        else
-          transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
-      })
-      .onEnd((event, isSuccess) => {
-        dragHandle(event);
-        releaseHandle(isSuccess);
-      })
-      .onFinalize(({ state }) => {
-        releaseHandle(false);
-        const tap = pendingTap.get();
-        pendingTap.set(null);
-        if (tap && onTap && state !== CANCELLED)
-          scheduleOnRN(onTap, tap.framePosition, tap.pagePosition);
-      })
-  );
+  function beginTouch(touch: Point, pagePosition: Point): void {
+    'worklet';
+    const handles = points.get().map((point) => convertFrameToView(point, transform.get()));
+    const index = findHandleIndex(handles, touch);
+    const framePosition = convertViewToFrame(touch, transform.get());
+    if (index >= 0) {
+      grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
+      loupe.set({ index, finger: touch });
+      scheduleOnRN(onSelect, index);
+    } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
+      pendingTap.set({ framePosition, pagePosition });
+    }
+  }
+
+  // Gesture.Pinch would map every touch a second time, and its focal point is relative to the page
+  // on the web but to the view on a phone.
+  function pinchPhoto(first: Point, second: Point): void {
+    'worklet';
+    const span = getDistance(first, second);
+    const center = interpolatePoint(first, second, 0.5);
+    const factor = pinchSpan.get() > 0 ? span / pinchSpan.get() : 1;
+    pinchSpan.set(span);
+    transform.set(zoomView(transform.get(), factor, center, frameSize, viewport));
+  }
+
+  return Gesture.Pan()
+    .minDistance(DRAG_SLOP)
+    .averageTouches(true)
+    .onBegin(({ x, y, absoluteX, absoluteY }) =>
+      beginTouch({ x, y }, { x: absoluteX, y: absoluteY }),
+    )
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches === 1) return;
+      // The first finger of a pinch is neither a drag nor a tap.
+      releaseHandle(false);
+      pendingTap.set(null);
+      pinchSpan.set(0);
+    })
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length === 2) pinchPhoto(allTouches[0], allTouches[1]);
+    })
+    .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
+      if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
+      if (grab.get()) dragHandle({ x, y });
+      else transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
+    })
+    .onEnd((event, isSuccess) => {
+      dragHandle(event);
+      releaseHandle(isSuccess);
+    })
+    .onFinalize(({ state }) => {
+      releaseHandle(false);
+      const tap = pendingTap.get();
+      pendingTap.set(null);
+      if (tap && onTap && state !== CANCELLED)
+        scheduleOnRN(onTap, tap.framePosition, tap.pagePosition);
+    });
 }

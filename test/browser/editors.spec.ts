@@ -107,7 +107,7 @@ test.describe('Mark Diameter', () => {
     const [start, end] = await getLineEnds(page);
     await dispatchTouch('touchStart', start);
     await dispatchTouch('touchMove', addOffset(start, 18, 0));
-    await dispatchTouch('touchStart', addOffset(start, 18, 0), end);
+    await dispatchTouch('touchStart', addOffset(start, 18, 0), addOffset(end, -18, 0));
     for (const spread of [0.05, 0.1, 0.2, 0.3, 0.4, 0.5]) {
       await dispatchTouch(
         'touchMove',
@@ -122,7 +122,7 @@ test.describe('Mark Diameter', () => {
         await app.getPagePosition(page, app.CIRCLE.center),
         interpolatePoint(start, end, 0.5),
       ),
-    ).toBeLessThan(15);
+    ).toBeLessThan(5);
     expect(await app.readDiameterMm(page)).toBe(20);
   });
 
