@@ -1,5 +1,5 @@
-import { useRef, type ChangeEvent, type ReactNode } from 'react';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useRef, type ChangeEvent, type ReactNode } from 'react';
 import { IconButton } from '../src/components/common/Button';
 import { useSelectedSource } from './photoSources';
 

@@ -1,5 +1,5 @@
-const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolve } = require('node:path');
 const rootConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);

@@ -48,7 +48,7 @@ export const TYPOGRAPHY = StyleSheet.create({
   caption: { fontFamily: 'Outfit_400Regular', fontSize: 15, letterSpacing: 0.1 },
 });
 
-export const SPACING = { seam: 2, xs: 4, sm: 8, md: 12, lg: 20, xl: 32 };
+export const SPACING = { gutter: 2, xs: 4, sm: 8, md: 12, lg: 20, xl: 32 };
 export const TILE_HEIGHT = 60;
 export const TOUCH_TARGET = 48;
 /** Keeps a phone layout in a wide browser window. */

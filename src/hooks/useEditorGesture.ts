@@ -25,7 +25,7 @@ export type EditorCallbacks = {
   onTap?(framePosition: Point, pagePosition: Point): void;
 };
 
-type Grab = { index: number; initialPoint: Point; initialTouch: Point };
+type HandleDrag = { index: number; initialPoint: Point; initialTouch: Point };
 
 /** One gesture for the whole viewport, so that the nearest handle wins where two overlap. */
 export function useEditorGesture(
@@ -34,7 +34,7 @@ export function useEditorGesture(
   viewport: Size,
   { onSelect, onMove, onTap }: EditorCallbacks,
 ): PanGesture {
-  const grab = useSharedValue<Grab | null>(null);
+  const drag = useSharedValue<HandleDrag | null>(null);
   const pendingTap = useSharedValue<{ framePosition: Point; pagePosition: Point } | null>(null);
   /** Distance between the first two fingers at their last move; 0 after a finger is added. */
   const pinchSpan = useSharedValue(0);
@@ -46,7 +46,7 @@ export function useEditorGesture(
 
   function dragHandle({ x, y }: Point): void {
     'worklet';
-    const current = grab.get();
+    const current = drag.get();
     if (!current) return;
     const { index, initialPoint, initialTouch } = current;
     const { scale } = transform.get();
@@ -58,14 +58,14 @@ export function useEditorGesture(
     loupe.set({ index, finger: { x, y } });
   }
 
-  /** Ends a grab: commits the handle's position, or restores the position it was grabbed at. */
+  /** Ends a drag: commits the position of the handle, or restores its initial position. */
   function releaseHandle(shouldCommit: boolean): void {
     'worklet';
-    const current = grab.get();
+    const current = drag.get();
     if (!current) return;
     if (shouldCommit) scheduleOnRN(onMove, current.index, points.get()[current.index]);
     else setPoint(current.index, current.initialPoint);
-    grab.set(null);
+    drag.set(null);
     loupe.set(null);
   }
 
@@ -75,7 +75,7 @@ export function useEditorGesture(
     const index = findHandleIndex(handles, touch);
     const framePosition = convertViewToFrame(touch, transform.get());
     if (index >= 0) {
-      grab.set({ index, initialPoint: points.get()[index], initialTouch: touch });
+      drag.set({ index, initialPoint: points.get()[index], initialTouch: touch });
       loupe.set({ index, finger: touch });
       scheduleOnRN(onSelect, index);
     } else if (getDistance(framePosition, clampPoint(framePosition, frameSize)) === 0) {
@@ -112,7 +112,7 @@ export function useEditorGesture(
     })
     .onChange(({ x, y, changeX, changeY, translationX, translationY }) => {
       if (Math.hypot(translationX, translationY) > TAP_SLOP) pendingTap.set(null);
-      if (grab.get()) dragHandle({ x, y });
+      if (drag.get()) dragHandle({ x, y });
       else transform.set(panView(transform.get(), { x: changeX, y: changeY }, frameSize, viewport));
     })
     .onEnd((event, isSuccess) => {

@@ -4,7 +4,7 @@ import { getDistance, interpolatePoint, type Point } from './geometry';
 export type PathBuilder = (points: readonly Point[]) => string;
 
 const EDGE_EXTENSION = 64;
-const JAW_HALF_LENGTH = 30;
+const END_TICK_HALF_LENGTH = 30;
 /** Draws nothing. An empty string would leave the previous animated path in place. */
 const EMPTY_PATH = 'M0 0';
 
@@ -34,17 +34,17 @@ export function buildExtendedEdgesPath(corners: readonly Point[]): string {
 }
 
 /** A line with a perpendicular segment at each end, to lay along the target's edge. */
-export function buildCaliperPath(ends: readonly Point[]): string {
+export function buildDimensionLinePath(ends: readonly Point[]): string {
   'worklet';
   if (ends.length === 0) return EMPTY_PATH;
-  const scale = JAW_HALF_LENGTH / Math.max(1, getDistance(ends[0], ends[1]));
-  const jawX = (ends[0].y - ends[1].y) * scale;
-  const jawY = (ends[1].x - ends[0].x) * scale;
-  const jaws = ends.map(({ x, y }) =>
+  const scale = END_TICK_HALF_LENGTH / Math.max(1, getDistance(ends[0], ends[1]));
+  const tickX = (ends[0].y - ends[1].y) * scale;
+  const tickY = (ends[1].x - ends[0].x) * scale;
+  const ticks = ends.map(({ x, y }) =>
     formatPolyline([
-      { x: x - jawX, y: y - jawY },
-      { x: x + jawX, y: y + jawY },
+      { x: x - tickX, y: y - tickY },
+      { x: x + tickX, y: y + tickY },
     ]),
   );
-  return formatPolyline(ends) + jaws.join('');
+  return formatPolyline(ends) + ticks.join('');
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
-import { visitEveryScreen } from './support/screenTour';
+import { visitEveryScreen } from './support/visitEveryScreen';
 import { scaleText } from './support/textScaling';
 
 for (const colorScheme of ['light', 'dark']) {

@@ -32,5 +32,5 @@ export function StageLayout({ renderStage, children }: StageLayoutProps): ReactN
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT, overflow: 'hidden' },
   controls: { flexGrow: 0 },
-  content: { gap: SPACING.seam },
+  content: { gap: SPACING.gutter },
 });

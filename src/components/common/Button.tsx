@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   label: { textAlign: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.seam },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gutter },
 });

@@ -82,10 +82,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.seam,
+    paddingVertical: SPACING.gutter,
     paddingHorizontal: SPACING.xs,
   },
   // With large text on a small screen, the footer scrolls rather than hiding the content.
   footerLimit: { maxHeight: '62%' },
-  footer: { gap: SPACING.seam, paddingTop: SPACING.seam },
+  footer: { gap: SPACING.gutter, paddingTop: SPACING.gutter },
 });

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     borderTopWidth: SPACING.xs,
-    gap: SPACING.seam,
+    gap: SPACING.gutter,
   },
 });

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
-    borderTopWidth: SPACING.seam,
+    borderTopWidth: SPACING.gutter,
   },
   content: {
     flex: 1,

@@ -76,7 +76,7 @@ export function SizePanel({ measurement }: { measurement: Measurement }): ReactN
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.seam, marginBottom: SPACING.seam },
+  panel: { gap: SPACING.gutter, marginBottom: SPACING.gutter },
   size: {
     flexGrow: 1,
     minWidth: '57%',

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
-    borderBottomWidth: SPACING.seam,
+    borderBottomWidth: SPACING.gutter,
   },
   cell: { flex: 1 },
 });

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { BrandHeader } from '../common/BrandHeader';
 import { Button, TileRow } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Masthead } from '../common/Masthead';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Tile } from '../common/Tile';
@@ -40,7 +40,7 @@ export function AgeGateScreen({ onContinue }: { onContinue(): void }): ReactNode
         </>
       }
     >
-      <Masthead />
+      <BrandHeader />
       <Section tone="primary" {...ADULTS_ONLY} />
       <Section {...DISCLAIMER} />
     </Screen>

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { SIDE_LABELS } from '../../utils/formatting';
 import { SIDES } from '../../utils/measurement';
 import { AppText } from '../common/AppText';
+import { BrandHeader } from '../common/BrandHeader';
 import { Button, TileRow } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { Masthead } from '../common/Masthead';
 import { Screen } from '../common/Screen';
 import { Tile } from '../common/Tile';
 import type { ScreenProps } from '../navigation';
@@ -17,7 +17,7 @@ import { SPACING } from '../theme';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const header = (
     <>
-      <Masthead />
+      <BrandHeader />
       <Tile tone="soft" style={styles.about} onPress={() => navigation.navigate('About')}>
         <AppText variant="label">About and Safety</AppText>
         <Icon icon={ChevronRight} />

@@ -5,7 +5,7 @@ import type { CaptureStore, MarkDiameterState } from '../../services/captureStor
 import { estimatePixelsPerMm, getPixelsPerMm } from '../../utils/cardScale';
 import type { Point } from '../../utils/geometry';
 import { measureDiameter, type LineError, type TargetShape } from '../../utils/measureDiameter';
-import { buildCaliperPath } from '../../utils/overlayPaths';
+import { buildDimensionLinePath } from '../../utils/overlayPaths';
 import { getBoundingRegion } from '../../utils/viewTransform';
 import { Instruction } from '../capture/Instruction';
 import { LiveDiameter } from '../capture/LiveDiameter';
@@ -89,7 +89,7 @@ export function MarkDiameterStep({
         values={values}
         focusRegion={marking?.focusRegion ?? cardRegion}
         handleLabels={marking ? HANDLE_LABELS : []}
-        buildPath={buildCaliperPath}
+        buildPath={buildDimensionLinePath}
         outline={marking?.points}
         getPixelsPerMm={(point, direction) => getPixelsPerMm(calibration, point, direction)}
         onMove={store.moveLineEnd}

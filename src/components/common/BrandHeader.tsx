@@ -6,10 +6,10 @@ import { AppText } from './AppText';
 import { Block } from './Block';
 import { DOVE_PATHS } from './doveShapes';
 
-export function Masthead(): ReactNode {
+export function BrandHeader(): ReactNode {
   const { page, primary, strong } = useTones();
   return (
-    <Block tone="page" isPadded style={styles.masthead}>
+    <Block tone="page" isPadded style={styles.header}>
       <View style={styles.name}>
         <Svg aria-hidden width={48} height={48} viewBox="0 0 100 100">
           <Path d={DOVE_PATHS.wing} fill={strong.background} />
@@ -26,6 +26,6 @@ export function Masthead(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  masthead: { gap: SPACING.sm },
+  header: { gap: SPACING.sm },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
 });
