@@ -39,7 +39,7 @@ export const FONT_ASSETS = { Outfit_400Regular, Outfit_600SemiBold, Outfit_800Ex
 
 export const TYPOGRAPHY = StyleSheet.create({
   numeral: { fontFamily: 'Outfit_800ExtraBold', fontSize: 96, letterSpacing: -3 },
-  figure: { fontFamily: 'Outfit_800ExtraBold', fontSize: 64, letterSpacing: -2 },
+  figure: { fontFamily: 'Outfit_800ExtraBold', fontSize: 52, letterSpacing: -2 },
   display: { fontFamily: 'Outfit_800ExtraBold', fontSize: 34, letterSpacing: -0.5 },
   value: { fontFamily: 'Outfit_800ExtraBold', fontSize: 28, letterSpacing: -0.5 },
   title: { fontFamily: 'Outfit_800ExtraBold', fontSize: 22, letterSpacing: 0 },
