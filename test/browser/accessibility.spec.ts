@@ -10,6 +10,8 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
     await visitEveryScreen(page, async (name) => {
+      // react-native-web gives a modal its dialog role one render after mounting it.
+      await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
       const { violations } = await page.evaluate(() => window.axe.run());
       expect
         .soft(
