@@ -42,12 +42,15 @@ test.describe('an unsaved result', () => {
     await expect(app.getElement(page, 'starting-size')).toHaveText(['24 mm']);
   });
 
-  test('makes the browser ask before the tab closes', async ({ page }) => {
+  test('makes the browser ask before the page unloads', async ({ page }) => {
     await expect(app.getElement(page, 'starting-size')).toBeVisible();
-    const dialog = page.waitForEvent('dialog');
-    await page.close({ runBeforeUnload: true });
-    expect((await dialog).type()).toBe('beforeunload');
-    await (await dialog).dismiss();
+    const dialogTypes = [];
+    page.on('dialog', (dialog) => {
+      dialogTypes.push(dialog.type());
+      return dialog.accept();
+    });
+    await page.reload();
+    expect(dialogTypes).toEqual(['beforeunload']);
   });
 
   test('survives a dismissed permission sheet, gains a photographed side and can be replaced', async ({
