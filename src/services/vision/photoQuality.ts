@@ -34,7 +34,8 @@ const PROFILE_OFFSETS_MM = [-1.2, -0.6, 0, 0.6, 1.2];
 type LineSampler = (lineMm: Line, count: number) => Float32Array;
 
 function measureBrightness(sampleLine: LineSampler): number {
-  const levels = Array.from({ length: BRIGHTNESS_GRID_SIZE }, (_, row) => {
+  const levels = new Float32Array(3 * BRIGHTNESS_GRID_SIZE ** 2);
+  for (let row = 0; row < BRIGHTNESS_GRID_SIZE; row++) {
     const y =
       ((CARD_SIZE_MM.height + 2 * SURROUNDINGS_MM) * row) / (BRIGHTNESS_GRID_SIZE - 1) -
       SURROUNDINGS_MM;
@@ -42,9 +43,14 @@ function measureBrightness(sampleLine: LineSampler): number {
       { x: -SURROUNDINGS_MM, y },
       { x: CARD_SIZE_MM.width + SURROUNDINGS_MM, y },
     ];
-    return Array.from(sampleLine(line, BRIGHTNESS_GRID_SIZE));
-  });
-  return getPercentile(levels.flat(), BRIGHTNESS_PERCENTILE);
+    const samples = sampleLine(line, BRIGHTNESS_GRID_SIZE);
+    levels.set(samples, row * samples.length);
+    samples.fill(0);
+  }
+  const brightness = getPercentile(levels, BRIGHTNESS_PERCENTILE);
+  // The grid is a reduced copy of the photo.
+  levels.fill(0);
+  return brightness;
 }
 
 function measureEdgeProfile(
