@@ -96,7 +96,7 @@ export function createCaptureStore(defaultShape: TargetShape): CaptureStore {
     async takePhoto(session): Promise<void> {
       const state = store.getState();
       if (state.step !== 'capture' || state.isCapturing) return;
-      // Any release replaces this object, so its identity tells whether the capture is still due.
+      // Any release replaces this object, so a changed identity means that the capture is stale.
       const pendingState = { ...INITIAL_STATE, isCapturing: true };
       replaceState(pendingState);
       let unownedFrame: CapturedFrame | null = null;

@@ -3,7 +3,7 @@ import { clampValue, getDistance, type Point, type Size } from './geometry';
 
 export const LOUPE_RADIUS = 56;
 /** Gap between the touch position and the loupe's rim: half a thumb's width and a margin. */
-export const FINGER_CLEARANCE = 40;
+const FINGER_CLEARANCE = 40;
 const HANDLE_HIT_RADIUS = 30;
 const MIN_TOUCH_TARGET = 44;
 

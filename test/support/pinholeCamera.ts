@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-export const CARD_CORNERS_MM = [
+const CARD_CORNERS_MM = [
   { x: 0, y: 0 },
   { x: 85.6, y: 0 },
   { x: 85.6, y: 53.98 },

@@ -57,12 +57,12 @@ export function CardStatus({
     );
 
   // Blur and tilt are measured at the card's edges, so only darkness is known without them.
-  const detail = reason === 'too-dark' ? Object.values(RETAKE_ADVICE[reason]).join(' ') : undefined;
+  const advice = reason === 'too-dark' ? RETAKE_ADVICE[reason] : undefined;
   return (
     <Banner
       tone="caution"
       title="Card not found — drag the corners onto the card."
-      detail={detail}
+      detail={advice && `${advice.title} ${advice.detail}`}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { EditorCallbacks } from '../../hooks/useEditorGesture';
 import type { Point } from '../../utils/geometry';
+import { translatePoint } from '../../utils/vector';
 import { clampPoint, convertFrameToView } from '../../utils/viewTransform';
 import { NUDGE_STEP_MM, NudgePad } from './NudgePad';
 import { PhotoViewport, type PhotoContent } from './PhotoViewport';
@@ -34,10 +35,7 @@ export function PhotoEditor({
   function nudgeHandle(direction: Point, stepCount: number): void {
     const point = values.points.get()[selectedIndex];
     const distancePx = stepCount * NUDGE_STEP_MM * getPixelsPerMm(point, direction);
-    const position = {
-      x: point.x + direction.x * distancePx,
-      y: point.y + direction.y * distancePx,
-    };
+    const position = translatePoint(point, direction, distancePx);
     onMove(selectedIndex, clampPoint(position, frame.image));
 
     values.loupe.set({

@@ -12,7 +12,7 @@ import type { CameraPreviewProps, CapturedFrame } from './camera';
 import { createNativeFrame } from './nativeFrame';
 
 /** Lets a card fill the guide from beyond 20 cm, the closest focus of some main cameras. */
-export const CAMERA_ZOOM = 1.5;
+const CAMERA_ZOOM = 1.5;
 /** A module constant, because usePhotoOutput recreates the output when its identity changes. */
 const TARGET_RESOLUTION: Size = { width: 1440, height: 1920 };
 /** useCameraDevice returns undefined both while it loads and when there is no camera. */

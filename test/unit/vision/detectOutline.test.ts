@@ -5,7 +5,12 @@ import { decodeFrame, readManifest } from '../../../benchmark/accuracy/manifest'
 import { runPipeline } from '../../../benchmark/accuracy/pipeline';
 import * as patchModule from '../../../src/services/vision/outline/patch';
 import { CARD_SIZE_MM } from '../../../src/utils/cardCalibration';
-import { createRectangle, getMidpoint, isPointInPolygon } from '../../../src/utils/geometry';
+import {
+  createRectangle,
+  getDistance,
+  getMidpoint,
+  isPointInPolygon,
+} from '../../../src/utils/geometry';
 import { CIRCLE_CENTER, decodeSample } from '../../support/frames';
 import { createPinholeCamera } from '../../support/pinholeCamera';
 
@@ -43,7 +48,7 @@ function tapScene(image, x, y, corners = camera.corners) {
 }
 
 function getLineLengthMm({ line: [start, end] }) {
-  return Math.hypot(end.x - start.x, end.y - start.y) / PIXELS_PER_MM;
+  return getDistance(start, end) / PIXELS_PER_MM;
 }
 
 function expectWithin(actual, expected, tolerance) {
